@@ -1,0 +1,2 @@
+export * from './buildChart';
+export * from './generateChart';
