@@ -1,0 +1,3 @@
+export * from './goalProgress';
+export * from './localDate';
+export * from './stitchLog';

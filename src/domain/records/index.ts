@@ -1,0 +1,4 @@
+export * from './collections';
+export * from './goals';
+export * from './project';
+export * from './supplies';

@@ -1,0 +1,3 @@
+export function SuppliesScreen(): null {
+  return null;
+}

@@ -1,0 +1,13 @@
+export type StorageErrorCode = 'missing' | 'damaged' | 'newer-version';
+
+/** Stored data that cannot be used. The data is left as it is. */
+export class StorageError extends Error {
+  override name = 'StorageError';
+
+  constructor(
+    readonly code: StorageErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

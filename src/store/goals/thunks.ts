@@ -1,0 +1,50 @@
+import { addToLog } from '@/domain/goals';
+import { applyDoneCount } from '@/domain/projectStatus';
+import { putRecord, type Goal, type RecordChange } from '@/domain/records';
+
+import { refreshToday } from '../device';
+import { saveRecords } from '../records';
+import type { AppThunk, RootState } from '../types';
+
+function createLogChange(
+  state: RootState,
+  projectId: string,
+  stitchesAdded: number,
+  seconds: number,
+): RecordChange {
+  const entry = { date: state.device.today, projectId, stitchesAdded, seconds };
+  return putRecord('logs', addToLog(state.records.logs, state.device.id, entry));
+}
+
+/** Records that the user marked (`stitchesAdded` > 0) or unmarked stitches, leaving the project at `doneCount`. */
+export function recordStitches(projectId: string, doneCount: number, stitchesAdded: number): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshToday());
+    const state = getState();
+    const project = state.records.projects[projectId];
+    if (!project) return;
+    const now = Date.now();
+    const projectChange = putRecord('projects', {
+      ...applyDoneCount(project, doneCount, now),
+      lastStitchedAt: now,
+    });
+    void dispatch(saveRecords([projectChange, createLogChange(state, projectId, stitchesAdded, 0)]));
+  };
+}
+
+/** Adds whole `seconds` of stitching time to today's log. */
+export function recordStitchingTime(projectId: string, seconds: number): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshToday());
+    void dispatch(saveRecords([createLogChange(getState(), projectId, 0, seconds)]));
+  };
+}
+
+/** Sets the goal from today on. */
+export function saveGoal({ type, target }: Pick<Goal, 'type' | 'target'>): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshToday());
+    const { today } = getState().device;
+    void dispatch(saveRecords([putRecord('goals', { id: today, type, target, activeFrom: today })]));
+  };
+}
