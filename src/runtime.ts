@@ -4,6 +4,7 @@ import { createStorage } from '@/storage';
 import { createStore, type AppStore } from '@/store/createStore';
 import { deviceChanged, loadDeviceId, watchDevice } from '@/store/device';
 import { loadEntitlement, watchEntitlement } from '@/store/entitlement';
+import { watchReminders } from '@/store/goals';
 import { deleteOrphanedFiles, recordsLoaded } from '@/store/records';
 import { loadSettings } from '@/store/settings';
 import type { Dependencies } from '@/store/types';
@@ -37,7 +38,11 @@ export function createRuntime(services: Services, api: ServerApi = createServerA
     dispatch(deviceChanged({ damagedValueCount: storage.values.listDamagedKeys().length }));
     // A leftover file only wastes space, so a failure here must not stop the app.
     await dispatch(deleteOrphanedFiles()).catch(() => undefined);
-    stopCallbacks = [dispatch(watchDevice()), dispatch(watchEntitlement())];
+    stopCallbacks = [
+      dispatch(watchDevice()),
+      dispatch(watchEntitlement()),
+      watchReminders(store, services.reminders),
+    ];
   }
 
   return {

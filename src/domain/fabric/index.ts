@@ -1,0 +1,3 @@
+export * from './fabricPlan';
+export * from './length';
+export * from './purchase';
