@@ -1,9 +1,12 @@
 import uuid
+from datetime import timedelta
 from typing import Any, ClassVar
 
 from django.contrib.auth.models import AbstractBaseUser, BaseUserManager, PermissionsMixin
 from django.db import models
 from django.db.models.functions import Lower
+
+CODE_LIFETIME = timedelta(minutes=10)
 
 
 def normalize_email(email: str) -> str:

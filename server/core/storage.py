@@ -9,6 +9,7 @@ from django.http import StreamingHttpResponse
 from core.models import PendingFileDeletion
 from core.tasks import delete_pending_files
 
+BINARY_MEDIA_TYPE = "application/octet-stream"
 CHUNK_BYTES = 256 * 1024
 
 

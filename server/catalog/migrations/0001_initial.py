@@ -8,79 +8,181 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='CatalogEntry',
+            name="CatalogEntry",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('slug', models.SlugField(max_length=80, unique=True, validators=[catalog.models.validate_entry_slug])),
-                ('title', models.CharField(max_length=120)),
-                ('author', models.CharField(default='Crosslet', max_length=120)),
-                ('description', models.TextField(blank=True)),
-                ('tags', django.contrib.postgres.fields.ArrayField(base_field=models.CharField(max_length=40), blank=True, default=list, help_text='Comma-separated.', size=None)),
-                ('difficulty', models.CharField(choices=[('beginner', 'Beginner'), ('intermediate', 'Intermediate'), ('advanced', 'Advanced')], max_length=12)),
-                ('format', models.CharField(choices=[('oxs', 'OXS'), ('cstx', 'CSTX'), ('xsd', 'XSD')], max_length=4)),
-                ('width', models.PositiveSmallIntegerField(validators=[django.core.validators.MinValueValidator(1), django.core.validators.MaxValueValidator(1000)])),
-                ('height', models.PositiveSmallIntegerField(validators=[django.core.validators.MinValueValidator(1), django.core.validators.MaxValueValidator(1000)])),
-                ('color_count', models.PositiveSmallIntegerField()),
-                ('stitch_count', models.PositiveIntegerField()),
-                ('file', models.FileField(upload_to=catalog.models.build_storage_name)),
-                ('thumbnail', models.ImageField(upload_to=catalog.models.build_storage_name, validators=[django.core.validators.FileExtensionValidator(['png', 'jpg', 'jpeg', 'webp'])])),
-                ('position', models.IntegerField(default=0, help_text='Lower numbers are listed first.')),
-                ('is_published', models.BooleanField(default=True, verbose_name='published')),
-                ('file_size', models.PositiveIntegerField(editable=False)),
-                ('file_sha256', models.CharField(editable=False, max_length=64)),
-                ('thumbnail_sha256', models.CharField(editable=False, max_length=64)),
-                ('search_text', models.TextField(editable=False)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                (
+                    "slug",
+                    models.SlugField(
+                        max_length=80, unique=True, validators=[catalog.models.validate_entry_slug]
+                    ),
+                ),
+                ("title", models.CharField(max_length=120)),
+                ("author", models.CharField(default="Crosslet", max_length=120)),
+                ("description", models.TextField(blank=True)),
+                (
+                    "tags",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.CharField(max_length=40),
+                        blank=True,
+                        default=list,
+                        help_text="Comma-separated.",
+                        size=None,
+                    ),
+                ),
+                (
+                    "difficulty",
+                    models.CharField(
+                        choices=[
+                            ("beginner", "Beginner"),
+                            ("intermediate", "Intermediate"),
+                            ("advanced", "Advanced"),
+                        ],
+                        max_length=12,
+                    ),
+                ),
+                (
+                    "format",
+                    models.CharField(
+                        choices=[("oxs", "OXS"), ("cstx", "CSTX"), ("xsd", "XSD")], max_length=4
+                    ),
+                ),
+                (
+                    "width",
+                    models.PositiveSmallIntegerField(
+                        validators=[
+                            django.core.validators.MinValueValidator(1),
+                            django.core.validators.MaxValueValidator(1000),
+                        ]
+                    ),
+                ),
+                (
+                    "height",
+                    models.PositiveSmallIntegerField(
+                        validators=[
+                            django.core.validators.MinValueValidator(1),
+                            django.core.validators.MaxValueValidator(1000),
+                        ]
+                    ),
+                ),
+                ("color_count", models.PositiveSmallIntegerField()),
+                ("stitch_count", models.PositiveIntegerField()),
+                ("file", models.FileField(upload_to=catalog.models.build_storage_name)),
+                (
+                    "thumbnail",
+                    models.ImageField(
+                        upload_to=catalog.models.build_storage_name,
+                        validators=[
+                            django.core.validators.FileExtensionValidator(
+                                ["png", "jpg", "jpeg", "webp"]
+                            )
+                        ],
+                    ),
+                ),
+                (
+                    "position",
+                    models.IntegerField(default=0, help_text="Lower numbers are listed first."),
+                ),
+                ("is_published", models.BooleanField(default=True, verbose_name="published")),
+                ("file_size", models.PositiveIntegerField(editable=False)),
+                ("file_sha256", models.CharField(editable=False, max_length=64)),
+                ("thumbnail_sha256", models.CharField(editable=False, max_length=64)),
+                ("search_text", models.TextField(editable=False)),
             ],
             options={
-                'verbose_name_plural': 'catalog entries',
-                'ordering': ['position', 'id'],
+                "verbose_name_plural": "catalog entries",
+                "ordering": ["position", "id"],
             },
         ),
         migrations.CreateModel(
-            name='Collection',
+            name="Collection",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('slug', models.SlugField(unique=True)),
-                ('title', models.CharField(max_length=80)),
-                ('description', models.CharField(blank=True, max_length=200)),
-                ('position', models.IntegerField(default=0, help_text='Lower numbers are listed first.')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("slug", models.SlugField(unique=True)),
+                ("title", models.CharField(max_length=80)),
+                ("description", models.CharField(blank=True, max_length=200)),
+                (
+                    "position",
+                    models.IntegerField(default=0, help_text="Lower numbers are listed first."),
+                ),
             ],
             options={
-                'ordering': ['position', 'id'],
+                "ordering": ["position", "id"],
             },
         ),
         migrations.CreateModel(
-            name='CatalogThread',
+            name="CatalogThread",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('brand', models.CharField(max_length=40)),
-                ('code', models.CharField(max_length=40)),
-                ('name', models.CharField(max_length=160)),
-                ('rgb', models.CharField(max_length=7, validators=[django.core.validators.RegexValidator('^#[0-9A-Fa-f]{6}\\Z', 'Use the form #RRGGBB.')])),
-                ('stitch_count', models.PositiveIntegerField()),
-                ('is_bead', models.BooleanField(default=False)),
-                ('blend_parts', models.JSONField(blank=True, default=list, help_text='[{"brand": "DMC", "code": "310", "strands": 1}, …]')),
-                ('entry', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='threads', to='catalog.catalogentry')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("brand", models.CharField(max_length=40)),
+                ("code", models.CharField(max_length=40)),
+                ("name", models.CharField(max_length=160)),
+                (
+                    "rgb",
+                    models.CharField(
+                        max_length=7,
+                        validators=[
+                            django.core.validators.RegexValidator(
+                                "^#[0-9A-Fa-f]{6}\\Z", "Use the form #RRGGBB."
+                            )
+                        ],
+                    ),
+                ),
+                ("stitch_count", models.PositiveIntegerField()),
+                ("is_bead", models.BooleanField(default=False)),
+                (
+                    "blend_parts",
+                    models.JSONField(
+                        blank=True,
+                        default=list,
+                        help_text='[{"brand": "DMC", "code": "310", "strands": 1}, …]',
+                    ),
+                ),
+                (
+                    "entry",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="threads",
+                        to="catalog.catalogentry",
+                    ),
+                ),
             ],
             options={
-                'ordering': ['id'],
+                "ordering": ["id"],
             },
         ),
         migrations.AddField(
-            model_name='catalogentry',
-            name='collection',
-            field=models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='entries', to='catalog.collection'),
+            model_name="catalogentry",
+            name="collection",
+            field=models.ForeignKey(
+                on_delete=django.db.models.deletion.PROTECT,
+                related_name="entries",
+                to="catalog.collection",
+            ),
         ),
         migrations.AddIndex(
-            model_name='catalogentry',
-            index=models.Index(fields=['position', 'id'], name='catalog_cat_positio_c19f70_idx'),
+            model_name="catalogentry",
+            index=models.Index(fields=["position", "id"], name="catalog_cat_positio_c19f70_idx"),
         ),
     ]

@@ -103,7 +103,10 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Accounts, backup and the free pattern catalog.",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "CAMELIZE_NAMES": True,
+    "SCHEMA_PATH_PREFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_NAME_OVERRIDES": {
         "Difficulty": "catalog.models.Difficulty",
         "ErrorCode": "core.errors.ErrorCode",
