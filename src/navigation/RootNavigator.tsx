@@ -1,11 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useNavigationTheme } from '@/components/layout';
 import { accountStackScreens } from '@/screens/account/stackScreens';
 import { calculatorStackScreens } from '@/screens/calculator/stackScreens';
 import { catalogStackScreens } from '@/screens/catalog/stackScreens';
@@ -40,10 +40,9 @@ const OPTIONS: Record<string, NativeStackNavigationOptions> = {
 };
 
 export function RootNavigator(): ReactElement {
-  const theme = useTheme();
-  const base = theme.isDark ? DarkTheme : DefaultTheme;
+  const theme = useNavigationTheme();
   return (
-    <NavigationContainer theme={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(SCREENS).map(([name, component]) => (
