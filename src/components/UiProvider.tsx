@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +9,7 @@ import { HapticsEnabledContext } from '@/hooks/useHaptics';
 import { ThemeContext } from '@/hooks/useTheme';
 
 import { DialogProvider } from './overlays/DialogProvider';
+import { SheetProvider } from './overlays/SheetProvider';
 import { ToastProvider } from './overlays/ToastProvider';
 
 interface UiProviderProps {
@@ -35,7 +35,7 @@ export function UiProvider({ themePreference, isHapticsEnabled, children }: UiPr
             <KeyboardProvider>
               <ToastProvider>
                 <DialogProvider>
-                  <PortalProvider>{children}</PortalProvider>
+                  <SheetProvider>{children}</SheetProvider>
                 </DialogProvider>
               </ToastProvider>
             </KeyboardProvider>

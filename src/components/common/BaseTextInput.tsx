@@ -1,6 +1,6 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentType, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import type { Ref } from 'react';
+import { TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -9,16 +9,20 @@ export interface BaseTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-// The library declares its ref with the gesture handler's wrapper type, but forwards the native input.
-const SheetTextInput = BottomSheetTextInput as ComponentType<BaseTextInputProps>;
-
 /** A themed input without a frame. Inside a sheet it reports focus, so that the sheet avoids the keyboard. */
-export function BaseTextInput({ style, ...inputProps }: BaseTextInputProps) {
+export function BaseTextInput({ style, onFocus, ...inputProps }: BaseTextInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const Input = useBottomSheetInternal(true) ? SheetTextInput : TextInput;
+  const enclosingSheet = useBottomSheetInternal(true);
+  const handleFocus = (event: FocusEvent) => {
+    const { target } = event.nativeEvent;
+    // The target is not cleared on blur: a sheet is modal, so any later keyboard belongs to it too.
+    enclosingSheet?.animatedKeyboardState.set((keyboardState) => ({ ...keyboardState, target }));
+    onFocus?.(event);
+  };
   return (
-    <Input
+    <TextInput
+      onFocus={handleFocus}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

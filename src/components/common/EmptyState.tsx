@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { HoopIllustration } from '../illustrations/HoopIllustration';
@@ -32,31 +33,35 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
-  const hoopSize = Math.min(isCompact ? 140 : 230, Math.round(windowHeight * 0.27));
+  // A short window has room for the actions only beside the illustration.
+  const isHorizontal = useIsCompactHeight();
+  const hoopSize = Math.min(isCompact ? 140 : 230, Math.round(windowHeight * (isHorizontal ? 0.45 : 0.27)));
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isHorizontal && styles.horizontalContainer, style]}>
       {motif && <HoopIllustration motif={motif} size={hoopSize} />}
       {!motif && icon && (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={32} tone="primary" />
         </View>
       )}
-      <View style={styles.labels}>
-        <Text
-          variant={isCompact ? 'section' : 'heading'}
-          align="center"
-          accessibilityRole="header"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {message ? (
-          <Text tone="muted" align="center">
-            {message}
+      <View style={[styles.body, isHorizontal && styles.horizontalBody]}>
+        <View style={styles.labels}>
+          <Text
+            variant={isCompact ? 'section' : 'heading'}
+            align="center"
+            accessibilityRole="header"
+            style={!isHorizontal && styles.title}
+          >
+            {title}
           </Text>
-        ) : null}
+          {message ? (
+            <Text tone="muted" align="center">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -71,8 +76,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
+  horizontalContainer: { flexDirection: 'row', maxWidth: 560, gap: spacing.xxl, paddingVertical: 0 },
+  body: { alignSelf: 'stretch', gap: 20 },
+  horizontalBody: { flex: 1, justifyContent: 'center', gap: spacing.md },
   iconCircle: { padding: 20, borderRadius: radii.pill, backgroundColor: colors.primaryTint },
-  labels: { alignSelf: 'stretch', gap: spacing.sm },
+  labels: { gap: spacing.sm },
   title: { alignSelf: 'center', maxWidth: 270 },
-  actions: { alignSelf: 'stretch', gap: spacing.md },
+  actions: { gap: spacing.md },
 }));

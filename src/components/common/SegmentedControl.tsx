@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string | number>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
-                tone={isSelected ? 'primary' : unselectedTone}
+                tone={isSelected ? 'onSelectedSegment' : unselectedTone}
                 align="center"
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               >
@@ -72,5 +72,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   header: { backgroundColor: colors.headerControl },
   target: { flex: 1, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.sm },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selectedSegment: { backgroundColor: colors.selectedSegment, boxShadow: shadows.card },
 }));

@@ -16,6 +16,7 @@ const TONE_TOKENS = {
   onPrimary: 'onPrimary',
   onAccent: 'onAccent',
   onDanger: 'onDanger',
+  onSelectedSegment: 'onSelectedSegment',
 } as const satisfies Record<string, keyof ThemeColors>;
 
 export type Tone = keyof typeof TONE_TOKENS;

@@ -1,11 +1,11 @@
 import { MOTIF_PALETTE } from './motifs';
 
 /** The gap, in cells, between the ends of a cross and the cell's corners. */
-const CROSS_INSET = 0.22;
+const CROSS_INSET = 0.21;
 const CROSS_SPAN = 1 - 2 * CROSS_INSET;
 
 /** The stroke width, in cells, for the paths of `buildMotifPaths`. */
-export const STITCH_STROKE_WIDTH = 0.4;
+export const STITCH_STROKE_WIDTH = 0.46;
 
 /** Returns one SVG path per color, in cell units, with the motif centered on the origin. */
 export function buildMotifPaths(rows: readonly string[]): { color: string; path: string }[] {

@@ -28,8 +28,8 @@ export function ScreenHeader({ title, subtitle, action, children }: ScreenHeader
   return (
     <LinearGradient
       colors={[colors.headerStart, colors.headerEnd]}
-      start={{ x: 0.3, y: 0 }}
-      end={{ x: 0.7, y: 1 }}
+      start={{ x: 0.44, y: 0 }}
+      end={{ x: 0.56, y: 1 }}
       style={[styles.gradient, { paddingTop: insets.top }]}
     >
       <FocusedStatusBar style="light" />

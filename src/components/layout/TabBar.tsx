@@ -84,7 +84,7 @@ function Tab({
       onPress={onPress}
       style={[styles.tab, isCompact && styles.compactTab]}
     >
-      <View style={styles.iconBox}>
+      <View style={[styles.iconBox, isCompact && styles.compactIconBox]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.indicator, indicatorStyle]} />
         <Icon name={ROUTE_ICONS[routeName][isSelected ? 'selected' : 'unselected']} tone={tone} />
       </View>
@@ -110,5 +110,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, paddingVertical: 10 },
   compactTab: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.xs },
   iconBox: { width: 56, height: 32, alignItems: 'center', justifyContent: 'center' },
+  compactIconBox: { width: 40 },
   indicator: { borderRadius: radii.md, backgroundColor: colors.primaryTint },
 }));

@@ -13,8 +13,8 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current) return navigation.dispatch(action);
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+    if (isLeavingAllowedRef.current) navigation.dispatch(action);
+    else void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
   });
 
   return useMemo(

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SHEET_ANIMATION_DURATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
+import { useSheetRegistration } from './SheetProvider';
 
 /**
  * A modal bottom sheet, rendered in `UiProvider` above the navigator. `children` mount on each opening and
@@ -10,6 +11,8 @@ import { SHEET_ANIMATION_DURATION_MS, SheetPanel, type SheetProps } from './Shee
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
+  useSheetRegistration(isOpen);
+
   // The last props of the open sheet stay rendered during the closing animation, because the caller
   // usually clears the displayed data in the same update that closes the sheet.
   const [retainedProps, setRetainedProps] = useState<SheetProps | null>(null);
@@ -38,7 +41,7 @@ export function Sheet(props: SheetProps) {
   if (!retainedProps) return null;
   return (
     <Portal key={openingCount}>
-      <SheetPanel key={openingCount} {...retainedProps} isOpen={isOpen} />
+      <SheetPanel {...retainedProps} isOpen={isOpen} />
     </Portal>
   );
 }

@@ -53,8 +53,8 @@ export function SheetPanel({
   }));
 
   const requestClose = () => {
-    if (!isDirty) return onClose();
-    void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
+    if (isDirty) void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
+    else onClose();
   };
   useBackButton(isOpen, requestClose);
   useEffect(() => {
