@@ -1,2 +1,3 @@
 export * from './buildChart';
+export * from './buildXsd';
 export * from './generateChart';

@@ -1,0 +1,12 @@
+import type { Steps } from '@/domain/pattern';
+
+export function* concatenateBytes(chunks: Uint8Array[]): Steps<Uint8Array> {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+    yield offset / bytes.length;
+  }
+  return bytes;
+}

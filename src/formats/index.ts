@@ -1,0 +1,6 @@
+export type { ImportedPattern, Omission, OmissionReason, PatternFormat } from './importedPattern';
+export { listOxsLosses, type OxsLoss } from './oxs/listOxsLosses';
+export { writeOxs, type WriteOxsOptions } from './oxs/writeOxs';
+export { PatternFileError, type PatternFileErrorCode } from './patternFileError';
+export { checkPatternFile, readPattern, type PatternFile } from './readPattern';
+export { isAbortError, type TaskOptions } from './runInSlices';

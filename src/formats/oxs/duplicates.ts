@@ -1,0 +1,124 @@
+import {
+  REMOVED,
+  processInBatches,
+  STITCH_TYPE_BY_SHAPE,
+  StitchShape,
+  type Steps,
+  type StitchList,
+} from '@/domain/pattern';
+
+const BATCH_SIZE = 4096;
+const PETITE_TO_QUARTER = StitchShape.PetiteTopLeft - StitchShape.QuarterTopLeft;
+
+/** One bit per position in a cell, indexed by grid shape. A petite and a quarter in one corner share a bit. */
+export const CELL_POSITION_BITS = Uint16Array.from(
+  { length: StitchShape.FreeCross },
+  (_, shape) => 1 << (shape >= StitchShape.PetiteTopLeft ? shape - PETITE_TO_QUARTER : shape),
+);
+
+/** The first shape of each stitch type, indexed by shape. */
+const TYPE_IDS = STITCH_TYPE_BY_SHAPE.map((type) => STITCH_TYPE_BY_SHAPE.indexOf(type));
+
+/**
+ * A hash set of free stitches, in typed arrays. Two stitches are equal when they have the same type and points, in
+ * either direction. Lines, knots and beads must also have the same thread.
+ */
+export class FreeStitchSet {
+  /** Open addressing; each slot holds a free stitch's index plus 1, or 0. */
+  private readonly slots: Uint32Array;
+  private readonly kinds: Uint32Array;
+  /** Coordinates are compared by their bits, so that NaN separators are equal. */
+  private readonly bits: Int32Array;
+
+  constructor(
+    coordinates: Float32Array,
+    private readonly offsets: Uint32Array,
+    freeCount: number,
+  ) {
+    this.slots = new Uint32Array(2 ** Math.ceil(Math.log2(2 * freeCount + 1)));
+    this.kinds = new Uint32Array(freeCount);
+    this.bits = new Int32Array(coordinates.buffer, coordinates.byteOffset, coordinates.length);
+  }
+
+  /** Returns false when the set already has an equal stitch. */
+  add(freeIndex: number, shape: StitchShape, threadIndex: number): boolean {
+    const { slots, kinds, bits, offsets } = this;
+    const kind = TYPE_IDS[shape] | (shape >= StitchShape.Line ? threadIndex << 8 : 0);
+    kinds[freeIndex] = kind;
+    // A sum over the points is the same in either direction.
+    let hash = kind;
+    for (let offset = offsets[freeIndex]; offset < offsets[freeIndex + 1]; offset += 2) {
+      let pointHash = Math.imul(bits[offset] ^ (bits[offset] >>> 15), 0x85ebca6b) ^ bits[offset + 1];
+      pointHash = Math.imul(pointHash ^ (pointHash >>> 15), 0xc2b2ae35);
+      hash = (hash + (pointHash ^ (pointHash >>> 16))) | 0;
+    }
+    const slotMask = slots.length - 1;
+    let slot = hash & slotMask;
+    for (; slots[slot] !== 0; slot = (slot + 1) & slotMask) {
+      const otherIndex = slots[slot] - 1;
+      if (kinds[otherIndex] === kind && this.haveEqualPoints(freeIndex, otherIndex)) return false;
+    }
+    slots[slot] = freeIndex + 1;
+    return true;
+  }
+
+  private haveEqualPoints(firstIndex: number, secondIndex: number): boolean {
+    const { bits, offsets } = this;
+    const first = offsets[firstIndex];
+    const second = offsets[secondIndex];
+    const length = offsets[firstIndex + 1] - first;
+    if (offsets[secondIndex + 1] - second !== length) return false;
+    let isEqual = true;
+    let isReverse = true;
+    for (let index = 0; index < length && (isEqual || isReverse); index++) {
+      isEqual &&= bits[first + index] === bits[second + index];
+      isReverse &&= bits[first + index] === bits[second + ((length - 1 - index) ^ 1)];
+    }
+    return isEqual || isReverse;
+  }
+}
+
+interface RemovalOptions {
+  width: number;
+  height: number;
+  /** The merged thread of each palette slot, or -1 when the palette lacks it. */
+  threadIndexBySlot: Int32Array;
+  keptIndices: ReadonlySet<number>;
+}
+
+/**
+ * Marks as `REMOVED` the stitches that have no thread and those that a later stitch replaces. Returns the number of
+ * stitches that remain in each palette slot.
+ */
+export function* removeUncountedStitches(list: StitchList, options: RemovalOptions): Steps<Uint32Array> {
+  const { width, height, threadIndexBySlot, keptIndices } = options;
+  const { shapes, paletteIndices, locations, count } = list;
+  const positionBits = CELL_POSITION_BITS;
+  const firstFreeShape = StitchShape.FreeCross;
+  const cellPositions = new Uint16Array(width * height);
+  const freeStitches = new FreeStitchSet(list.coordinates, list.coordinateOffsets, list.freeCount);
+  const stitchCounts = new Uint32Array(threadIndexBySlot.length);
+  const hasKeptStitches = keptIndices.size > 0;
+
+  const removeInRange = (start: number, end: number): void => {
+    for (let index = count - 1 - start; index >= count - end; index--) {
+      const slot = paletteIndices[index];
+      const shape = shapes[index];
+      const location = locations[index];
+      let isCounted: boolean;
+      if (threadIndexBySlot[slot] < 0) isCounted = false;
+      else if (hasKeptStitches && keptIndices.has(index)) isCounted = true;
+      else if (shape >= firstFreeShape)
+        isCounted = freeStitches.add(location, shape, threadIndexBySlot[slot]);
+      else {
+        const cell = (location >>> 16) * width + (location & 0xffff);
+        isCounted = (cellPositions[cell] & positionBits[shape]) === 0;
+        cellPositions[cell] |= positionBits[shape];
+      }
+      if (isCounted) stitchCounts[slot]++;
+      else paletteIndices[index] = REMOVED;
+    }
+  };
+  yield* processInBatches(count, removeInRange, BATCH_SIZE);
+  return stitchCounts;
+}
