@@ -1,0 +1,1 @@
+"""Converts vector shapes and pixel rows to stitches on a grid."""

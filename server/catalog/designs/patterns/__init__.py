@@ -1,0 +1,1 @@
+"""One function per design, grouped by subject."""
