@@ -1,0 +1,23 @@
+// Replaces the native half of UI libraries. Device capabilities are not mocked: tests hand in stand-ins.
+
+jest.mock('@shopify/react-native-skia', () =>
+  require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
+);
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout engine, and FlashList renders no rows until it has measured its viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewportLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewportLayout,
+    measureFirstChildLayout: () => viewportLayout,
+    measureItemLayout: () => ({ ...viewportLayout, height: 60 }),
+  };
+});
