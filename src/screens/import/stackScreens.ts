@@ -1,1 +1,3 @@
-export const importStackScreens = {};
+import { ImportScreen } from './ImportScreen';
+
+export const importStackScreens = { Import: ImportScreen };

@@ -1,0 +1,44 @@
+import { LIGHT_THEME } from '@/constants/theme';
+import type { Chart } from '@/domain/pattern';
+
+/** Red, green and blue, each from 0 to 255. */
+export type Channels = readonly number[];
+
+export interface PictureColors {
+  /** As `#RRGGBB`. */
+  fabricRgb: string;
+  fabric: Channels;
+  /** Entry `2 * threadIndex` is the thread's color while a stitch is not done, and the next one when it is. */
+  threads: Channels[];
+}
+
+/** The opacity of unstitched thread just after the first stitch, and from `FULL_FADE_FRACTION` done. */
+const INITIAL_OPACITY = 0.55;
+const FINAL_OPACITY = 0.3;
+const FULL_FADE_FRACTION = 0.3;
+
+function parseRgb(rgb: string): Channels {
+  return [1, 3, 5].map((offset) => parseInt(rgb.slice(offset, offset + 2), 16));
+}
+
+/** A project without progress shows its finished design. The fade then deepens as done stitches accumulate. */
+function getUnstitchedOpacity(doneFraction: number): number {
+  if (doneFraction === 0) return 1;
+  return INITIAL_OPACITY + (FINAL_OPACITY - INITIAL_OPACITY) * Math.min(1, doneFraction / FULL_FADE_FRACTION);
+}
+
+export function getPictureColors(chart: Chart, doneFraction: number): PictureColors {
+  // White is the default of design programs rather than a choice, and it would hide white stitches.
+  const isWhiteCloth = parseRgb(chart.clothRgb).every((channel) => channel === 255);
+  const fabricRgb = isWhiteCloth ? LIGHT_THEME.colors.fabric : chart.clothRgb;
+  const fabric = parseRgb(fabricRgb);
+  const opacity = getUnstitchedOpacity(doneFraction);
+  const threads = chart.threads.flatMap((thread) => {
+    const color = parseRgb(thread.rgb);
+    return [
+      color.map((channel, index) => Math.round(channel * opacity + fabric[index] * (1 - opacity))),
+      color,
+    ];
+  });
+  return { fabricRgb, fabric, threads };
+}

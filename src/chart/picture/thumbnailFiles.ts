@@ -1,0 +1,91 @@
+import type { Project } from '@/domain/records';
+import type { FileStore } from '@/services';
+import { getProjectDirectory } from '@/storage';
+import { readProjectSnapshot } from '@/store/projects';
+import { selectProject } from '@/store/records';
+import type { AppThunk } from '@/store/types';
+
+import { renderPicture } from './renderPicture';
+
+const FILE_PREFIX = 'thumbnail-';
+/** Incrementing it redraws every thumbnail. */
+const DRAWING_VERSION = 1;
+const MAX_SIDE = 900;
+
+export interface Thumbnail {
+  uri: string;
+  /** As `#RRGGBB`. */
+  fabricRgb: string;
+  isFullCoverage: boolean;
+}
+
+/** The end of each file store's queue. Thumbnails are drawn one at a time, so that one chart is in memory. */
+const queueTails = new WeakMap<FileStore, Promise<unknown>>();
+
+/** Changes whenever the done mask does: by marking, a sync or a restore. */
+export function getThumbnailKey({ doneCount, lastStitchedAt }: Project): string {
+  return `${FILE_PREFIX}${DRAWING_VERSION}-${doneCount}-${lastStitchedAt ?? 0}`;
+}
+
+/** The file name is `<key>_<fabric color>_<full or motif>.png`, so showing a thumbnail reads no other file. */
+async function findThumbnail(files: FileStore, projectId: string, key: string): Promise<Thumbnail | null> {
+  const directory = getProjectDirectory(projectId);
+  const fileName = (await files.list(directory)).find((name) => name.startsWith(`${key}_`));
+  const uri = fileName && (await files.getUri(`${directory}/${fileName}`));
+  if (!uri) return null;
+  const [, fabricHex, coverage] = fileName.split('_');
+  return { uri, fabricRgb: `#${fabricHex}`, isFullCoverage: coverage === 'full.png' };
+}
+
+export async function deleteThumbnails(files: FileStore, projectId: string): Promise<void> {
+  const directory = getProjectDirectory(projectId);
+  for (const name of await files.list(directory)) {
+    if (name.startsWith(FILE_PREFIX)) await files.delete(`${directory}/${name}`);
+  }
+}
+
+function renderThumbnail(
+  projectId: string,
+  key: string,
+  signal: AbortSignal,
+): AppThunk<Promise<Thumbnail | null>> {
+  return async (dispatch, getState, { services: { files } }) => {
+    const isObsolete = (): boolean => {
+      const project = selectProject(getState(), projectId);
+      return signal.aborted || !project || getThumbnailKey(project) !== key;
+    };
+    if (isObsolete()) return null;
+    // Another view of the same project may have been earlier in the queue.
+    const existingThumbnail = await findThumbnail(files, projectId, key);
+    if (existingThumbnail) return existingThumbnail;
+
+    const { chart, doneMask } = await dispatch(readProjectSnapshot(projectId));
+    const picture = await renderPicture(chart, doneMask, { maxSide: MAX_SIDE, signal });
+    await deleteThumbnails(files, projectId);
+    if (isObsolete()) return null;
+    const fileName = `${key}_${picture.fabricRgb.slice(1)}_${picture.isFullCoverage ? 'full' : 'motif'}.png`;
+    await files.write(`${getProjectDirectory(projectId)}/${fileName}`, picture.pngBytes);
+    return findThumbnail(files, projectId, key);
+  };
+}
+
+/**
+ * Resolves to the thumbnail for `key`, drawing it if its file does not exist, or to null if the project has changed.
+ * Rejects if the project's files cannot be read or the thumbnail cannot be written.
+ */
+export function loadThumbnail(
+  projectId: string,
+  key: string,
+  signal: AbortSignal,
+): AppThunk<Promise<Thumbnail | null>> {
+  return async (dispatch, _getState, { services: { files } }) => {
+    const existingThumbnail = await findThumbnail(files, projectId, key);
+    if (existingThumbnail) return existingThumbnail;
+    const queueTail = queueTails.get(files) ?? Promise.resolve();
+    const rendering = queueTail.then(() => dispatch(renderThumbnail(projectId, key, signal)));
+    // Small charts render without yielding, so the pause lets a frame through between two of them.
+    const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+    queueTails.set(files, rendering.then(yieldToEventLoop, yieldToEventLoop));
+    return rendering;
+  };
+}

@@ -1,0 +1,3 @@
+export * from './projectList';
+export * from './projectName';
+export * from './projectText';

@@ -1,0 +1,4 @@
+export * from './createProject';
+export * from './pendingImports';
+export * from './selectors';
+export * from './thunks';
