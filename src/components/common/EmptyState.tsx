@@ -5,10 +5,10 @@ import { SIZES } from '@/constants/theme';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { HoopIllustration } from '../illustrations/HoopIllustration';
-import type { MotifName } from '../illustrations/motifs';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { HoopIllustration } from '../illustrations/HoopIllustration';
+import type { MotifName } from '../illustrations/motifs';
 
 interface EmptyStateProps {
   motif?: MotifName;

@@ -7,10 +7,10 @@ import { COMPACT_FONT_SCALE_LIMIT, RADII, SPACING } from '@/constants/theme';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useTheme } from '@/hooks/useTheme';
 
-import { IconButton, type IconButtonProps } from '../common/IconButton';
-import { Text } from '../common/Text';
 import { ContentColumn } from './ContentColumn';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { IconButton, type IconButtonProps } from '../common/IconButton';
+import { Text } from '../common/Text';
 
 interface ScreenHeaderProps {
   title: string;

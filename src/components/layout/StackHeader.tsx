@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
 import { ContentColumn } from './ContentColumn';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
 
 const LEADING_BUTTONS = {
   back: { icon: 'chevron-back', accessibilityLabel: 'Back' },

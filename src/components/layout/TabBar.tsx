@@ -8,10 +8,10 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { ContentColumn } from './ContentColumn';
 
 const ROUTE_ICONS: Record<string, { selected: IconName; unselected: IconName }> = {
   Projects: { selected: 'albums', unselected: 'albums-outline' },

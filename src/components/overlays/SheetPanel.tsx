@@ -9,9 +9,9 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { Text } from '../common/Text';
 import { SheetScrollView } from './SheetScrollables';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { Text } from '../common/Text';
 
 export const SHEET_ANIMATION_DURATION_MS = 250;
 

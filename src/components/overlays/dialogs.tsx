@@ -3,11 +3,11 @@ import { StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import { DialogFrame, type DialogText } from './DialogFrame';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { MenuRow } from '../common/Menu';
 import { TextField } from '../common/TextField';
-import { DialogFrame, type DialogText } from './DialogFrame';
 
 export interface AlertOptions extends DialogText {
   closeLabel?: string;
