@@ -1,6 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { ServerApi } from '@/api';
+import type { BackupEngine } from '@/backup';
 import type { Services } from '@/services';
 import type { Storage } from '@/storage';
 
@@ -13,6 +14,7 @@ export interface Dependencies {
   services: Services;
   storage: Storage;
   api: ServerApi;
+  backup: BackupEngine;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Dependencies, UnknownAction>;

@@ -1,3 +1,4 @@
+export * from './calculatorInput';
 export * from './fabricPlan';
 export * from './length';
 export * from './purchase';

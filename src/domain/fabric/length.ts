@@ -27,3 +27,8 @@ export function formatLength(inches: number, unit: LengthUnit): string {
 export function formatSize({ width, height }: Size, unit: LengthUnit): string {
   return `${formatLength(width, unit)} × ${formatLength(height, unit)} ${unit}`;
 }
+
+export const LENGTH_UNIT_OPTIONS: readonly { value: LengthUnit; label: string }[] = [
+  { value: 'in', label: 'Inches' },
+  { value: 'cm', label: 'Centimetres' },
+];

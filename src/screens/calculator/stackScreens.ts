@@ -1,1 +1,3 @@
-export const calculatorStackScreens = {};
+import { CalculatorScreen } from './CalculatorScreen';
+
+export const calculatorStackScreens = { Calculator: CalculatorScreen };

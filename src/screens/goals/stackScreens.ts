@@ -1,1 +1,3 @@
-export const goalsStackScreens = {};
+import { FinishedProjectsScreen } from './FinishedProjectsScreen';
+
+export const goalsStackScreens = { FinishedProjects: FinishedProjectsScreen };

@@ -1,1 +1,4 @@
-export const paywallStackScreens = {};
+import { PaywallScreen } from './PaywallScreen';
+import { SubscriptionScreen } from './SubscriptionScreen';
+
+export const paywallStackScreens = { Paywall: PaywallScreen, Subscription: SubscriptionScreen };

@@ -8,12 +8,14 @@ import {
   listRecentDays,
   type LocalDate,
 } from '@/domain/goals';
-import type { Records } from '@/domain/records';
+import type { Project, Records } from '@/domain/records';
 
-import { selectGoals } from '../records';
+import { selectGoals, selectProjects } from '../records';
 import type { RootState } from '../types';
 
 const RECENT_DAY_COUNT = 30;
+
+export type FinishedProject = Project & { completedAt: number };
 
 export function selectLogs(state: RootState): Records['logs'] {
   return state.records.logs;
@@ -41,4 +43,11 @@ export const selectRecentDays = createSelector(
   selectDayTotals,
   selectToday,
   (goals, totals, today) => listRecentDays(goals, totals, today, RECENT_DAY_COUNT),
+);
+
+/** Every project at 100%, archived or not, latest first. */
+export const selectFinishedProjects = createSelector(selectProjects, (projects) =>
+  projects
+    .filter((project): project is FinishedProject => project.completedAt !== null)
+    .sort((a, b) => b.completedAt - a.completedAt),
 );

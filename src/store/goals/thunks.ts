@@ -1,18 +1,12 @@
-import { addToLog } from '@/domain/goals';
+import { addToLog, type LocalDate } from '@/domain/goals';
 import { applyDoneCount } from '@/domain/projectStatus';
-import { putRecord, type Goal, type RecordChange } from '@/domain/records';
+import { putRecord, type Goal, type LogEntry, type RecordChange } from '@/domain/records';
 
 import { refreshToday } from '../device';
 import { saveRecords } from '../records';
 import type { AppThunk, RootState } from '../types';
 
-function createLogChange(
-  state: RootState,
-  projectId: string,
-  stitchesAdded: number,
-  seconds: number,
-): RecordChange {
-  const entry = { date: state.device.today, projectId, stitchesAdded, seconds };
+function createLogChange(state: RootState, entry: LogEntry): RecordChange {
   return putRecord('logs', addToLog(state.records.logs, state.device.id, entry));
 }
 
@@ -28,15 +22,21 @@ export function recordStitches(projectId: string, doneCount: number, stitchesAdd
       ...applyDoneCount(project, doneCount, now),
       lastStitchedAt: now,
     });
-    void dispatch(saveRecords([projectChange, createLogChange(state, projectId, stitchesAdded, 0)]));
+    const logChange = createLogChange(state, {
+      date: state.device.today,
+      projectId,
+      stitchesAdded,
+      seconds: 0,
+    });
+    void dispatch(saveRecords([projectChange, logChange]));
   };
 }
 
-/** Adds whole `seconds` of stitching time to today's log. */
-export function recordStitchingTime(projectId: string, seconds: number): AppThunk {
+/** Adds whole `seconds` of stitching time to the log of `date`. */
+export function recordStitchingTime(projectId: string, seconds: number, date: LocalDate): AppThunk {
   return (dispatch, getState) => {
     dispatch(refreshToday());
-    void dispatch(saveRecords([createLogChange(getState(), projectId, 0, seconds)]));
+    void dispatch(saveRecords([createLogChange(getState(), { date, projectId, stitchesAdded: 0, seconds })]));
   };
 }
 
