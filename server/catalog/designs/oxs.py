@@ -59,9 +59,9 @@ def serialize_oxs(design: Design, chart: Chart) -> bytes:
 
     section = SubElement(root, "ornaments_inc_knots_and_beads")
     for object_type, ornaments in (("knot", chart.knots), ("bead2.5mm", chart.beads)):
-        for (x, y), key in ornaments.items():
+        for (x1, y1), key in ornaments.items():
             _add_element(
-                section, "object", x1=x, y1=y, palindex=indices[key], objecttype=object_type
+                section, "object", x1=x1, y1=y1, palindex=indices[key], objecttype=object_type
             )
 
     indent(root, space="")

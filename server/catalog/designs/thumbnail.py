@@ -14,6 +14,7 @@ MIN_SIDE_PIXELS = 800
 # The side of the image relative to the longer side of a chart that leaves fabric visible.
 MARGIN_FACTOR = 1.16
 SUPERSAMPLING = 4
+OVERLAY_SUPERSAMPLING = 2
 
 Pixels = NDArray[np.float64]
 
@@ -28,7 +29,8 @@ def render_thumbnail(chart: Chart) -> Image.Image:
     left, top = (cell_count - chart.width) // 2, (cell_count - chart.height) // 2
 
     fabric = _render_fabric(cell_size * SUPERSAMPLING)
-    image = Image.fromarray(np.tile(_downsample_tile(fabric), (cell_count, cell_count, 1)))
+    fabric_tile = np.asarray(_downsample_tile(fabric))
+    image = Image.fromarray(np.tile(fabric_tile, (cell_count, cell_count, 1)))
     crosses = {key: _render_cross(key, fabric) for key in chart.thread_keys}
     tiles = {key: _downsample_tile(cross) for key, cross in crosses.items()}
     for (x, y), key in chart.crosses.items():
@@ -38,16 +40,17 @@ def render_thumbnail(chart: Chart) -> Image.Image:
         image.paste(tile, ((left + x) * cell_size, (top + y) * cell_size))
 
     if chart.backstitches or chart.knots or chart.beads:
-        overlay = _render_overlay(chart, (left, top), cell_count, cell_size * SUPERSAMPLING)
-        overlay = overlay.reduce(SUPERSAMPLING)
+        overlay = _render_overlay(chart, (left, top), cell_count, cell_size * OVERLAY_SUPERSAMPLING)
+        overlay = overlay.reduce(OVERLAY_SUPERSAMPLING)
         image.paste(overlay, mask=overlay)
     return image
 
 
 def encode_thumbnail(chart: Chart) -> bytes:
-    """Return the thumbnail as lossless WebP."""
+    """Return the thumbnail as a WebP with a 256-color palette."""
     buffer = BytesIO()
-    render_thumbnail(chart).save(buffer, "WEBP", lossless=True)
+    image = render_thumbnail(chart).quantize(256, Image.Quantize.MAXCOVERAGE)
+    image.save(buffer, "WEBP", lossless=True)
     return buffer.getvalue()
 
 
@@ -68,13 +71,14 @@ def _render_cross(key: str, fabric: Pixels) -> Pixels:
     x, y = _get_tile_coordinates(len(fabric))
     threads = get_threads(key)
     # Large cells show fabric between thin legs; in small cells it would wash out the color.
-    openness = np.interp(len(fabric) / SUPERSAMPLING, (6, 24), (0, 1))
+    openness = np.interp(len(fabric) / SUPERSAMPLING, (5, 16), (0, 1))
     fabric_share = 0.16 + 0.3 * openness
     tile = fabric * fabric_share + np.array(get_rgb(key)) * (0.89 - fabric_share)
     for across, along, brightness in ((x + y, x - y, 0.99), (x - y, x + y, 1.06)):
-        offset = across / (0.4 - 0.09 * openness - 0.16 * along**2)
+        half_width = (0.38 - 0.1 * openness - 0.08 * along**2) * np.sqrt(1 - along**6)
+        offset = across / half_width
         color = np.where((offset < 0)[..., None], threads[0].rgb, threads[-1].rgb)
-        light = brightness - 0.15 * offset**2 - 0.08 * along**2
+        light = brightness - 0.15 * offset**2 - (0.08 + 0.1 * openness) * along**2
         sheen = 14 * brightness * (1 - abs(offset))
         leg = color * light[..., None] + sheen[..., None]
         tile = np.where((abs(offset) < 1)[..., None], leg, tile)

@@ -55,11 +55,8 @@ def resample_polyline(polyline: Points, point_count: int) -> Points:
 def sample_path(path: str, point_count: int) -> list[tuple[float, float, float]]:
     """Return (x, y, heading) at equal intervals along `path`. Heading 0 points up."""
     points = resample_polyline(parse_path(path)[0], point_count)
-    tangents = np.gradient(points, axis=0)
-    return [
-        (x, y, math.degrees(math.atan2(dx, -dy)))
-        for (x, y), (dx, dy) in zip(points, tangents, strict=True)
-    ]
+    headings = np.degrees(np.arctan2(np.gradient(points[:, 0]), -np.gradient(points[:, 1])))
+    return [(x, y, heading) for x, y, heading in np.column_stack([points, headings]).tolist()]
 
 
 def convert_polar(x: float, y: float, radius: float, angle: float) -> Point:

@@ -66,8 +66,8 @@ def draw_pumpkin_harvest(art: Canvas) -> None:
     for x, y, angle, length in (
         (48, 22, -62, 22),
         (54, 22, 70, 20),
-        (28, 50, -52, 26),
-        (72, 52, 48, 26),
+        (25, 50, -42, 26),
+        (75, 53, 38, 26),
     ):
         draw_leaf(art, "936 469", x, y, angle, length, 11)
     for x, y, scale, tones in (

@@ -27,7 +27,7 @@ def draw_winter_robin(art: Canvas) -> None:
             art.fill("561", half)
             with art.transform(0, 0, flip=True):
                 art.fill("320", half)
-            art.add_backstitch("164", "M0 -2 0 -15")
+            art.add_backstitch("164", "M0 -6 0 -15")
     draw_berries(
         art, "815 321 352", 2.9, (20, 70), (25, 69), (23, 75), (75, 70), (80, 68), (79, 74)
     )
@@ -47,7 +47,7 @@ def draw_winter_robin(art: Canvas) -> None:
     art.fill("3854", art.ellipse(70, 34, 4, 6.5), breast)
     wing = art.shade("898 433 434", "M24 49 Q34 37 44 31 C53 27 57 38 50 45 Q41 52 24 49")
     art.fill("435", "M39 36 Q48 27 52 34 Q51 41 39 39", wing)
-    art.add_backstitch("841", "M30 47 Q40 46 47 42 M33 43 Q38 43 42 41 M15 29 30 41")
+    art.add_backstitch("841", "M30 47 Q40 46 47 42 M33 43 Q38 43 42 41 M15 29 28 39")
     art.fill("310", "M73 20 82 22.5 73 25")
     art.stamp(".xx. xxox xxxx .xx.", 65, 19, {"x": "310", "o": "543"})
     art.add_knots(

@@ -40,12 +40,12 @@ def draw_folk_tulips(art: Canvas) -> None:
         (27, 61, -160, 11),
     ):
         draw_leaf(art, "561 989", x, y, angle, length, length * 0.36)
-    for x, y, angle, scale, tones in (
-        (42.5, 23, 0, 1.05, "816 321 899"),
-        (22, 37, -32, 0.9, "921 741 743"),
-        (19, 63, -115, 0.7, "816 321 899"),
+    for placement, tones in (
+        ((42.5, 23, 0, 1.05), "816 321 899"),
+        ((22, 37, -32, 0.9), "921 741 743"),
+        ((19, 63, -115, 0.7), "816 321 899"),
     ):
-        with art.transform(x, y, angle, scale):
+        with art.transform(*placement):
             _draw_tulip(art, tones)
     art.fill_line("797", "M32 73 C22 68 22 83 34 82", 1.6)
     urn = art.fill("797", "M29 66 43 66 43 94 32 94 Q33 90 38 89 C28 85 29 75 33 70 L29 68")

@@ -176,8 +176,8 @@ def draw_lighthouse_point(art: Canvas) -> None:
         "137 107 120 M140 102 150 102 150 142 128 140 138 122",
         cliff,
     )
-    for x, y, _ in sample_path("M55 128 Q90 139 152 142", 17):
-        art.shade("3325 Blanc", art.ellipse(x, y + round(x) % 3, 5, 2.6), depth=1)
+    for foam_x, foam_y, _ in sample_path("M55 128 Q90 139 152 142", 17):
+        art.shade("3325 Blanc", art.ellipse(foam_x, foam_y + round(foam_x) % 3, 5, 2.6), depth=1)
     art.shade(
         "3346 3347 471",
         "M72 98 Q78 85 100 84 L152 84 152 105 Q134 107 120 102 Q106 104 94 98 Q82 97 72 98",

@@ -78,8 +78,8 @@ def draw_sunflower(art: Canvas) -> None:
     art.shade("938 801 434", art.ellipse(42.5, 36.5, 14.5), 3)
     art.fill("938", art.ellipse(42.5, 36.5, 6))
     for index in range(3, 50):
-        x, y = convert_polar(42.5, 36.5, 1.75 * index**0.5, 137.5 * index)
-        art.add_knots("976" if index > 12 else "434", f"{x} {y}")
+        seed_x, seed_y = convert_polar(42.5, 36.5, 1.75 * index**0.5, 137.5 * index)
+        art.add_knots("976" if index > 12 else "434", f"{seed_x} {seed_y}")
 
 
 @define_design(

@@ -109,7 +109,7 @@ def draw_blue_whale(art: Canvas) -> None:
     "A March hare lifts its nose to the full moon, knee-deep in meadow flowers.",
 )
 def draw_moon_gazing_hare(art: Canvas) -> None:
-    sky = art.fill_gradient("823 930 931", art.ellipse(46.5, 46.5, 46.4), 0, 90)
+    sky = art.fill_gradient("336 312 931", art.ellipse(46.5, 46.5, 46.4), 0, 90)
     art.shade("3822 746", art.ellipse(70, 24, 10), 3)
     art.fill("3822", art.ellipse(67, 21, 2.4) | art.ellipse(73, 26, 1.8))
     art.fill("501", "M0 72 Q30 62 56 72 Q76 66 93 70 L93 93 0 93", sky)

@@ -91,8 +91,9 @@ def draw_provence_fields(art: Canvas) -> None:
     art.fill_gradient("3755 3841 948 3855", art.rows >= 0, -4, 50)
     art.fill(
         "746",
-        art.ellipse(26, 30, 9) | art.stroke("M62 14.5 92 14.5 M70 11.5 82 11.5 M8 10.5 26 10.5", 3),
+        art.stroke("M62 14.5 92 14.5 M70 11.5 82 11.5 M8 10.5 26 10.5", 3),
     )
+    art.fill("3821", art.ellipse(26, 30, 9))
     art.fill("794", "M0 40 Q14 32 34 41 Q60 28 84 36 Q100 32 110 36 L110 60 0 60")
     art.fill("3364", "M0 48 Q24 42 50 49 Q84 42 110 47 L110 60 0 60")
     art.fill("3821", "M0 53 Q40 48 110 54 L110 60 0 60")
@@ -164,7 +165,7 @@ def draw_canal_houses(art: Canvas) -> None:
 )
 def draw_balloon_ride(art: Canvas) -> None:
     sky = art.fill_gradient("3766 828 3855", art.ellipse(48.5, 52.5, 47.4), 10, 96)
-    for x, y in ((17, 56), (76, 38)):
+    for x, y in ((17.5, 56), (76.5, 38)):
         art.fill(
             "746",
             (art.ellipse(x, y - 2, 6) | art.ellipse(x, y + 2, 14, 4)) & (art.rows < y + 4),
@@ -176,8 +177,8 @@ def draw_balloon_ride(art: Canvas) -> None:
         ("3347", "M0 100 Q44 92 60 85 Q80 78 97 82"),
     ):
         art.fill(thread, f"{ridge} L97 101 0 101", sky)
-    for x, y, height in ((25, 86, 12), (31, 89, 10), (68, 89, 13)):
-        draw_fir(art, "561", x, y, height)
+    for tree in ((25, 86, 12), (31, 89, 10), (68, 89, 13)):
+        draw_fir(art, "561", *tree)
     for x, y, scale, stripes in (
         (45.5, 32, 0.92, "350 3855 3810 3855 350"),
         (79.5, 54, 0.3, "3810 3855 350"),

@@ -61,7 +61,7 @@ def test_a_thumbnail_is_a_small_square_file():
     content = encode_thumbnail(DESIGN.build_chart())
     width, height = Image.open(BytesIO(content)).size
     assert 800 <= width == height < 1000
-    assert len(content) < 60_000
+    assert len(content) < 30_000
 
 
 def test_a_partly_covered_chart_has_a_fabric_margin():
