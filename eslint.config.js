@@ -108,5 +108,5 @@ module.exports = defineConfig([
   },
   { files: ['dev/index.web.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ]);

@@ -35,6 +35,7 @@ function createIgnorePattern(transformedPackages) {
 const pureProject = {
   ...sharedConfig,
   displayName: 'pure',
+  testEnvironment: '<rootDir>/test/pureEnvironment.js',
   testMatch: ['**/*.test.ts'],
   moduleNameMapper: pathAliases,
   transform: {

@@ -21,3 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewportLayout, height: 60 }),
   };
 });
+
+// The test renderer has no native view tags, so this hook would log a warning for every sheet.
+jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({
+  useScrollableSetter: () => undefined,
+}));
+
+// If `Buffer` exists when @exodus/bytes loads, it mistakes Expo's UTF-8-only TextDecoder for Node's.
+// Phones have no `Buffer`, so hiding it selects the code that they run.
+const nodeBuffer = global.Buffer;
+global.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+global.Buffer = nodeBuffer;

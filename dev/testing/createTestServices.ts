@@ -37,7 +37,8 @@ const nodeCrypto: Crypto = {
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
   const disk = new Disk();
   return {
-    apiUrl: 'http://api.invalid',
+    // No client supports this scheme, so a test without an API stand-in opens no connection.
+    apiUrl: 'unreachable://api',
     appState: new MemoryAppState(),
     backgroundTasks: new MemoryBackgroundTasks(),
     billing: new SandboxBilling(),

@@ -3,3 +3,4 @@ export { createExternalFile } from '../standIns/memoryExternalFiles';
 export * from './createTestServices';
 export * from './seedProject';
 export * from './seedStorage';
+export * from './createTestApi';

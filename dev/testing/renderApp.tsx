@@ -1,21 +1,22 @@
 /// <reference types="jest" />
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
-import type { ServerApi } from '@/api';
 import { App } from '@/App';
 import { createRuntime, type Runtime } from '@/runtime';
 
+import { createTestApi, type TestApi } from './createTestApi';
 import { createTestServices, type TestServices } from './createTestServices';
 import { seedStorage, type Seed } from './seedStorage';
 
 interface RenderAppOptions {
   services?: TestServices;
-  api?: ServerApi;
+  api?: TestApi;
   seed?: Seed<TestServices>;
 }
 
 export interface RenderedApp {
   services: TestServices;
+  api: TestApi;
   /** The runtime of the current launch. A restart replaces it. */
   readonly runtime: Runtime;
   user: ReturnType<typeof userEvent.setup>;
@@ -33,7 +34,7 @@ afterEach(() => {
   runningRuntimes.clear();
 });
 
-async function launchApp(services: TestServices, api?: ServerApi): Promise<Runtime> {
+async function launchApp(services: TestServices, api: TestApi): Promise<Runtime> {
   const runtime = createRuntime(services, api);
   runningRuntimes.add(runtime);
   render(<App runtime={runtime} />);
@@ -52,7 +53,7 @@ async function closeApp(runtime: Runtime): Promise<void> {
 /** Renders the whole app on stand-ins, and resolves once its first screen is shown. */
 export async function renderApp({
   services = createTestServices(),
-  api,
+  api = createTestApi(),
   seed,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   if (seed) await seedStorage(services, seed, api);
@@ -60,6 +61,7 @@ export async function renderApp({
 
   return {
     services,
+    api,
     get runtime() {
       return runtime;
     },
