@@ -55,7 +55,7 @@ export function generateChart(options: GenerateChartOptions): Chart {
   const backstitchCount = Math.min(options.backstitchCount ?? 0, cellCount);
   const getRandom = createRandom(seed);
   const phase = 2 * Math.PI * getRandom();
-  const stitches = new StitchList(cellCount + backstitchCount);
+  const stitches = new StitchList();
 
   for (let cell = 0; cell < cellCount; cell++) {
     const x = cell % width;

@@ -3,70 +3,78 @@ import { REMOVED, type StitchList } from './stitchList';
 import { STITCH_TYPE_BY_SHAPE, StitchShape } from './stitchShape';
 
 /**
- * Identifies the stitch order below. A done mask is meaningful only against the order that it was made for, so a
- * change to the order, or to which stitches a reader counts, needs a new version and a migration of stored masks.
+ * Identifies the order of a stitch table: grid stitches by cell (row-major) and then by shape, followed by free
+ * stitches by shape and then in file order. A done mask is meaningful only against the order that it was made for,
+ * so a change to it, or to which stitches a reader counts, needs a new version and a migration of stored masks.
  */
 export const STITCH_ORDER_VERSION = 1;
 
-const SHAPE_COUNT = STITCH_TYPE_BY_SHAPE.length;
+/** A grid stitch's sort key is `cell << SHAPE_BITS | shape`. */
+export const SHAPE_BITS = 4;
 
-export interface StitchOrder {
-  /** The index in the `StitchList` of each stitch of the table. */
+export interface SortedStitches {
+  /** Indices into the `StitchList`. */
   listIndices: Uint32Array;
+  /** The sort key of each stitch, by list index. */
+  keys: Uint32Array;
   gridCount: number;
 }
 
-/** Replaces each count by the sum of the counts before it, and returns the total. */
-function* accumulateCounts(counts: Uint32Array): Steps<number> {
-  let total = 0;
-  yield* processInBatches(counts.length, (start, end) => {
-    let sum = total;
-    for (let index = start; index < end; index++) {
-      const count = counts[index];
-      counts[index] = sum;
-      sum += count;
-    }
-    total = sum;
+/** One stable pass of a radix sort, on `bitCount` bits of the keys from bit `shift`. */
+function* sortByDigit(
+  indices: Uint32Array,
+  keys: Uint32Array,
+  shift: number,
+  bitCount: number,
+): Steps<Uint32Array> {
+  const mask = (1 << bitCount) - 1;
+  const offsets = new Uint32Array(mask + 2);
+  yield* processInBatches(indices.length, (start, end) => {
+    for (let rank = start; rank < end; rank++) offsets[((keys[indices[rank]] >>> shift) & mask) + 1]++;
   });
-  return total;
+  for (let digit = 0; digit < mask; digit++) offsets[digit + 1] += offsets[digit];
+  const sorted = new Uint32Array(indices.length);
+  yield* processInBatches(indices.length, (start, end) => {
+    for (let rank = start; rank < end; rank++) {
+      const index = indices[rank];
+      sorted[offsets[(keys[index] >>> shift) & mask]++] = index;
+    }
+  });
+  return sorted;
 }
 
-/**
- * Orders the stitches of `list` that are not `REMOVED`: grid stitches by cell (row-major) and then by shape,
- * followed by free stitches by shape. Ties keep the list's order. Two stable counting sorts make it linear.
- */
-export function* orderStitches(list: StitchList, width: number, height: number): Steps<StitchOrder> {
+/** Sorts the listed stitches that are not `REMOVED` into the order of a stitch table, in linear time. */
+export function* sortListedStitches(list: StitchList, width: number, height: number): Steps<SortedStitches> {
   const { shapes, paletteIndices, locations } = list;
   const firstFreeShape = StitchShape.FreeCross;
-  const shapeOffsets = new Uint32Array(SHAPE_COUNT);
-  const cellOffsets = new Uint32Array(width * height);
-  yield* processInBatches(list.count, (start, end) => {
+  const firstFreeKey = (width * height) << SHAPE_BITS;
+  const keys = new Uint32Array(list.listedCount);
+  const indices = new Uint32Array(list.listedCount);
+  let count = 0;
+  let gridCount = 0;
+  let previousKey = 0;
+  let isSorted = true;
+  yield* processInBatches(list.listedCount, (start, end) => {
     for (let index = start; index < end; index++) {
       if (paletteIndices[index] === REMOVED) continue;
       const shape = shapes[index];
-      shapeOffsets[shape]++;
-      if (shape < firstFreeShape)
-        cellOffsets[(locations[index] >>> 16) * width + (locations[index] & 0xffff)]++;
-    }
-  });
-  const count = yield* accumulateCounts(shapeOffsets);
-  const gridCount = yield* accumulateCounts(cellOffsets);
-
-  const indicesByShape = new Uint32Array(count);
-  yield* processInBatches(list.count, (start, end) => {
-    for (let index = start; index < end; index++) {
-      if (paletteIndices[index] !== REMOVED) indicesByShape[shapeOffsets[shapes[index]]++] = index;
+      let key = firstFreeKey + shape;
+      if (shape < firstFreeShape) {
+        const location = locations[index];
+        key = (((location >>> 16) * width + (location & 0xffff)) << SHAPE_BITS) | shape;
+        gridCount++;
+      }
+      if (key < previousKey) isSorted = false;
+      keys[index] = previousKey = key;
+      indices[count++] = index;
     }
   });
 
-  const listIndices = new Uint32Array(count);
-  listIndices.set(indicesByShape.subarray(gridCount), gridCount);
-  yield* processInBatches(gridCount, (start, end) => {
-    for (let rank = start; rank < end; rank++) {
-      const index = indicesByShape[rank];
-      const location = locations[index];
-      listIndices[cellOffsets[(location >>> 16) * width + (location & 0xffff)]++] = index;
-    }
-  });
-  return { listIndices, gridCount };
+  let listIndices: Uint32Array = indices.subarray(0, count);
+  if (!isSorted) {
+    const digitBits = Math.ceil(Math.log2(firstFreeKey + STITCH_TYPE_BY_SHAPE.length) / 2);
+    listIndices = yield* sortByDigit(listIndices, keys, 0, digitBits);
+    listIndices = yield* sortByDigit(listIndices, keys, digitBits, digitBits);
+  }
+  return { listIndices, keys, gridCount };
 }

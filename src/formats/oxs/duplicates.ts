@@ -87,38 +87,46 @@ interface RemovalOptions {
 }
 
 /**
- * Marks as `REMOVED` the stitches that have no thread and those that a later stitch replaces. Returns the number of
- * stitches that remain in each palette slot.
+ * Removes the listed stitches that have no thread, and the stitches that a later one replaces. Returns the number of
+ * replaced stitches in each palette slot.
  */
 export function* removeUncountedStitches(list: StitchList, options: RemovalOptions): Steps<Uint32Array> {
   const { width, height, threadIndexBySlot, keptIndices } = options;
-  const { shapes, paletteIndices, locations, count } = list;
-  const positionBits = CELL_POSITION_BITS;
-  const firstFreeShape = StitchShape.FreeCross;
-  const cellPositions = new Uint16Array(width * height);
+  const { shapes, paletteIndices, locations, listedCount } = list;
+  const { Cross, FreeCross } = StitchShape;
+  const cellPositions = new Uint16Array(listedCount > list.freeCount ? width * height : 0);
   const freeStitches = new FreeStitchSet(list.coordinates, list.coordinateOffsets, list.freeCount);
-  const stitchCounts = new Uint32Array(threadIndexBySlot.length);
+  const duplicateCounts = new Uint32Array(threadIndexBySlot.length);
   const hasKeptStitches = keptIndices.size > 0;
 
+  /** Returns false when a later stitch has the position. A listed cross is later than the raster's. */
+  const claimPosition = (shape: StitchShape, x: number, y: number): boolean => {
+    const positions = cellPositions[y * width + x];
+    if (positions & CELL_POSITION_BITS[shape]) return false;
+    cellPositions[y * width + x] = positions | CELL_POSITION_BITS[shape];
+    const replacedSlot = shape === Cross ? list.removeCross(x, y) : REMOVED;
+    if (replacedSlot !== REMOVED) duplicateCounts[replacedSlot]++;
+    return true;
+  };
+
   const removeInRange = (start: number, end: number): void => {
-    for (let index = count - 1 - start; index >= count - end; index--) {
+    for (let index = listedCount - 1 - start; index >= listedCount - end; index--) {
       const slot = paletteIndices[index];
-      const shape = shapes[index];
-      const location = locations[index];
-      let isCounted: boolean;
-      if (threadIndexBySlot[slot] < 0) isCounted = false;
-      else if (hasKeptStitches && keptIndices.has(index)) isCounted = true;
-      else if (shape >= firstFreeShape)
-        isCounted = freeStitches.add(location, shape, threadIndexBySlot[slot]);
-      else {
-        const cell = (location >>> 16) * width + (location & 0xffff);
-        isCounted = (cellPositions[cell] & positionBits[shape]) === 0;
-        cellPositions[cell] |= positionBits[shape];
+      const threadIndex = threadIndexBySlot[slot];
+      if (threadIndex >= 0) {
+        if (hasKeptStitches && keptIndices.has(index)) continue;
+        const shape = shapes[index];
+        const location = locations[index];
+        const isLast =
+          shape < FreeCross
+            ? claimPosition(shape, location & 0xffff, location >>> 16)
+            : freeStitches.add(location, shape, threadIndex);
+        if (isLast) continue;
+        duplicateCounts[slot]++;
       }
-      if (isCounted) stitchCounts[slot]++;
-      else paletteIndices[index] = REMOVED;
+      paletteIndices[index] = REMOVED;
     }
   };
-  yield* processInBatches(count, removeInRange, BATCH_SIZE);
-  return stitchCounts;
+  yield* processInBatches(listedCount, removeInRange, BATCH_SIZE);
+  return duplicateCounts;
 }

@@ -36,6 +36,13 @@ export enum OxsAttribute {
   Join,
 }
 
+export const TEXT_ATTRIBUTES = [
+  OxsAttribute.ObjectType,
+  OxsAttribute.Petite,
+  OxsAttribute.Marked,
+  OxsAttribute.Keep,
+];
+
 /** An extension that exempts a stitch or a palette entry from merging. Other programs ignore it. */
 export const KEEP_ATTRIBUTE = 'crosslet_keep';
 

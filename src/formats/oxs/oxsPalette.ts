@@ -117,7 +117,7 @@ function createEntry(
     backstitchStrands: parseStrands(item.bsstrands, DEFAULT_BACKSTITCH_STRANDS),
     blendParts,
     // A number is a position in the producer's own font.
-    preferredSymbol: /^\d/.test(symbol) ? undefined : symbol,
+    preferredSymbol: /^\d/.test(symbol) && !item[KEEP_ATTRIBUTE] ? undefined : symbol,
   };
   if (item[KEEP_ATTRIBUTE]) return { index, thread, key: `index ${index}` };
   return {

@@ -44,12 +44,10 @@ export function* readOxs(source: XmlSource): Steps<PatternContent> {
   // Duplicates are compared by merged thread, and removing them can leave a thread unused, so it merges twice.
   const threadIndexBySlot = mapSlotsToThreads(mergePalette(entries, () => true).threadIndices);
   const removal = removeUncountedStitches(stitches, { width, height, threadIndexBySlot, keptIndices });
-  const slotCounts = yield* scaleProgress(removal, 0.81, 0.87);
-  checkStitchCount(slotCounts.reduce((sum, count) => sum + count, 0));
-  const { threads, threadIndices } = mergePalette(entries, (entryIndex) => {
-    const use = uses[entryIndex];
-    return use !== undefined && slotCounts[use.slot] > 0;
-  });
+  const duplicateCounts = yield* scaleProgress(removal, 0.81, 0.87);
+  const stitchCounts = uses.map((use) => (use ? use.stitchCount - duplicateCounts[use.slot] : 0));
+  checkStitchCount(stitchCounts.reduce((sum, count) => sum + count, 0));
+  const { threads, threadIndices } = mergePalette(entries, (entryIndex) => stitchCounts[entryIndex] > 0);
   checkThreadCount(threads.length);
 
   const threadIndexByPaletteIndex = mapSlotsToThreads(threadIndices);

@@ -3,16 +3,15 @@ import type { Steps } from '@/domain/pattern';
 import { checkChartSize } from '../chartLimits';
 import { PatternFileError } from '../patternFileError';
 import { UNKNOWN_NAME } from '../xml/nameTable';
+import { TagRunReader } from '../xml/tagRuns';
 import { XmlScanner } from '../xml/xmlScanner';
 import type { XmlSource } from '../xml/xmlSource';
-import { ATTRIBUTE_NAMES, ELEMENT_NAMES, OxsElement } from './oxsNames';
+import { ATTRIBUTE_NAMES, ELEMENT_NAMES, OxsAttribute, OxsElement, TEXT_ATTRIBUTES } from './oxsNames';
 import type { PaletteTags } from './oxsPalette';
 import { readProperties, type OxsProperties } from './oxsProperties';
 import { MAX_PALETTE_ENTRY_COUNT, StitchCollector } from './stitchCollector';
 
 const CHUNK_BYTES = 32_768;
-/** The length of a typical `stitch` element. It sizes the stitch list so that it rarely grows. */
-const BYTES_PER_STITCH = 36;
 const MAX_BLEND_PART_COUNT = 16;
 
 export interface OxsDocument {
@@ -33,7 +32,8 @@ function readRoot(scanner: XmlScanner): void {
 export function* scanDocument(source: XmlSource): Steps<OxsDocument> {
   const scanner = new XmlScanner(source, ELEMENT_NAMES, ATTRIBUTE_NAMES);
   readRoot(scanner);
-  const collector = new StitchCollector(scanner, Math.ceil(source.bytes.length / BYTES_PER_STITCH));
+  const collector = new StitchCollector(scanner);
+  const runReader = new TagRunReader(source, ATTRIBUTE_NAMES, TEXT_ATTRIBUTES);
   const paletteTags: PaletteTags = { items: [] };
   let properties: OxsProperties | undefined;
   let sectionId = UNKNOWN_NAME;
@@ -67,6 +67,15 @@ export function* scanDocument(source: XmlSource): Steps<OxsDocument> {
     }
   };
 
+  const collectStitches = (): void => {
+    // An element without attributes is a placeholder.
+    if (!scanner.hasAttributes()) return;
+    // A curve has any number of points, which a run has no columns for.
+    const run = scanner.hasAttribute(OxsAttribute.X3) ? undefined : runReader.readRun(scanner);
+    if (run) collector.collectRun(run);
+    else collector.collectElement(scanner);
+  };
+
   /** Returns false at the end of the document. */
   const scanChunk = (): boolean => {
     const chunkEnd = scanner.offset + CHUNK_BYTES;
@@ -74,7 +83,7 @@ export function* scanDocument(source: XmlSource): Steps<OxsDocument> {
     while (scanner.offset < chunkEnd) {
       if (!scanner.readStartTag()) return false;
       if (scanner.depth === 1) enterSection();
-      else if (sectionId === StitchSection && scanner.depth === 2) collector.collectElement();
+      else if (sectionId === StitchSection && scanner.depth === 2) collectStitches();
       else if (sectionId === Palette) collectPaletteTag();
     }
     return true;

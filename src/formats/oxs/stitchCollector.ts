@@ -2,7 +2,8 @@ import { StitchList, StitchShape } from '@/domain/pattern';
 
 import type { OmissionReason } from '../importedPattern';
 import { PatternFileError } from '../patternFileError';
-import type { XmlScanner } from '../xml/xmlScanner';
+import type { TagRun } from '../xml/tagRuns';
+import type { ElementAttributes, XmlScanner } from '../xml/xmlScanner';
 import { parseDecimal } from '../xml/xmlText';
 import { getObjectGeometry } from './objectShapes';
 import { JoinKind, OxsAttribute, OxsElement } from './oxsNames';
@@ -25,8 +26,13 @@ export interface PaletteUse {
 
 // Reading an enum member costs two lookups without a JIT compiler, which shows over a million stitches.
 const { X, Y, X1, Y1, X2, Y2, PaletteIndex, ObjectType, Marked, Keep, Join } = OxsAttribute;
+const { Stitch, PartStitch, Backstitch } = OxsElement;
 
 const parseCurveTags = createTagParser(/^[xy]\d+$/i);
+
+function isTrue(keyword: string): boolean {
+  return keyword === 'true' || keyword === '1';
+}
 
 function isCoordinate(value: number): boolean {
   return value >= 0;
@@ -38,9 +44,9 @@ function isCellCoordinate(value: number): boolean {
 
 /** Converts the children of the stitch sections into a `StitchList`, and counts those that it skips. */
 export class StitchCollector {
-  readonly stitches: StitchList;
+  readonly stitches = new StitchList();
   readonly usesByPaletteIndex = new Map<number, PaletteUse>();
-  /** The indices in `stitches` that are exempt from duplicate removal. */
+  /** The indices of the listed stitches that are exempt from duplicate removal. */
   readonly keptIndices = new Set<number>();
   readonly omissionCounts: Record<OmissionReason, number> = {
     'invalid-coordinate': 0,
@@ -48,36 +54,67 @@ export class StitchCollector {
     'unknown-thread': 0,
   };
 
-  constructor(
-    private readonly scanner: XmlScanner,
-    capacity: number,
-  ) {
-    this.stitches = new StitchList(capacity);
+  /** The element that is being collected. */
+  private element: ElementAttributes;
+
+  constructor(private readonly scanner: XmlScanner) {
+    this.element = scanner;
   }
 
-  /** Reads the scanner's current element. One without attributes is a placeholder. */
-  collectElement(): void {
-    const { scanner } = this;
-    if (!scanner.hasAttributes()) return;
-    if (scanner.elementId === OxsElement.Stitch) this.collectFullStitch();
-    else if (scanner.elementId === OxsElement.Backstitch) this.collectBackstitch();
-    else if (scanner.elementId === OxsElement.PartStitch) this.collectPartStitch();
-    else if (scanner.elementId === OxsElement.Object) this.collectObject();
+  /** Collects an element that has the name of the scanner's current one. */
+  collectElement(element: ElementAttributes): void {
+    const { elementId } = this.scanner;
+    this.element = element;
+    if (elementId === Stitch) this.collectFullStitch();
+    else if (elementId === Backstitch) this.collectBackstitch();
+    else if (elementId === PartStitch) this.collectPartStitch();
+    else if (elementId === OxsElement.Object) this.collectObject();
+  }
+
+  collectRun(run: TagRun): void {
+    if (this.scanner.elementId === Stitch && this.collectCrosses(run)) return;
+    for (; run.rowStart < run.values.length; run.rowStart += run.columnCount) this.collectElement(run);
+  }
+
+  /** `collectFullStitch` without its calls, for the bulk of a chart. Returns false when `run` lacks a column. */
+  private collectCrosses(run: TagRun): boolean {
+    const { values, columnCount } = run;
+    const { [X]: xColumn, [Y]: yColumn, [PaletteIndex]: paletteColumn, [Marked]: markedColumn } = run.columns;
+    if (xColumn === undefined || yColumn === undefined || paletteColumn === undefined) return false;
+    const { stitches, usesByPaletteIndex } = this;
+    const numbers = values as number[];
+    for (let rowStart = 0, end = values.length; rowStart < end; rowStart += columnCount) {
+      const x = numbers[rowStart + xColumn];
+      const y = numbers[rowStart + yColumn];
+      const use = usesByPaletteIndex.get(numbers[rowStart + paletteColumn]);
+      if (use === undefined || (x | 0) !== x || (y | 0) !== y) {
+        run.rowStart = rowStart;
+        this.collectElement(run);
+        continue;
+      }
+      use.stitchCount++;
+      if (x >= use.width) use.width = x + 1;
+      if (y >= use.height) use.height = y + 1;
+      const isDone =
+        markedColumn !== undefined && isTrue((values[rowStart + markedColumn] as string).toLowerCase());
+      stitches.addCross(x, y, use.slot, isDone);
+    }
+    return true;
   }
 
   private collectFullStitch(): void {
-    const { scanner } = this;
-    const x = scanner.getNumber(X);
-    const y = scanner.getNumber(Y);
+    const { element } = this;
+    const x = element.getNumber(X);
+    const y = element.getNumber(Y);
     if (!isCellCoordinate(x) || !isCellCoordinate(y)) this.omissionCounts['invalid-coordinate']++;
-    else this.addGridStitch(StitchShape.Cross, x, y, scanner.getNumber(PaletteIndex));
+    else this.addGridStitch(StitchShape.Cross, x, y, element.getNumber(PaletteIndex));
   }
 
   private collectPartStitch(): void {
-    const { scanner } = this;
-    const x = scanner.getNumber(X);
-    const y = scanner.getNumber(Y);
-    const direction = scanner.getNumber(OxsAttribute.Direction);
+    const { element } = this;
+    const x = element.getNumber(X);
+    const y = element.getNumber(Y);
+    const direction = element.getNumber(OxsAttribute.Direction);
     const first = this.getPartPaletteIndex(OxsAttribute.PaletteIndex1);
     const second = this.getPartPaletteIndex(OxsAttribute.PaletteIndex2);
     if (!isCellCoordinate(x) || !isCellCoordinate(y)) {
@@ -98,21 +135,21 @@ export class StitchCollector {
 
   /** A missing or blank index is the cloth, unless the element names no thread at all. */
   private getPartPaletteIndex(attribute: OxsAttribute): number {
-    const { scanner } = this;
-    const paletteIndex = scanner.getNumber(attribute);
-    if (!Number.isNaN(paletteIndex) || scanner.getKeyword(attribute) !== '') return paletteIndex;
+    const { element } = this;
+    const paletteIndex = element.getNumber(attribute);
+    if (!Number.isNaN(paletteIndex) || element.getKeyword(attribute) !== '') return paletteIndex;
     const namesNoThread =
-      attribute === OxsAttribute.PaletteIndex1 && !scanner.hasAttribute(OxsAttribute.PaletteIndex2);
+      attribute === OxsAttribute.PaletteIndex1 && !element.hasAttribute(OxsAttribute.PaletteIndex2);
     return namesNoThread ? NaN : CLOTH_INDEX;
   }
 
   private collectBackstitch(): void {
-    const { scanner } = this;
-    const objectType = scanner.getKeyword(ObjectType);
+    const { element } = this;
+    const objectType = element.getKeyword(ObjectType);
     const points =
-      objectType === 'curvedstitch' && scanner.hasAttribute(OxsAttribute.X3)
+      objectType === 'curvedstitch' && element.hasAttribute(OxsAttribute.X3)
         ? this.readCurvePoints()
-        : [scanner.getNumber(X1), scanner.getNumber(Y1), scanner.getNumber(X2), scanner.getNumber(Y2)];
+        : [element.getNumber(X1), element.getNumber(Y1), element.getNumber(X2), element.getNumber(Y2)];
     let right = 0;
     let bottom = 0;
     let hasLength = false;
@@ -131,8 +168,8 @@ export class StitchCollector {
     let shape = StitchShape.Line;
     if (objectType === 'bugle') shape = StitchShape.Bugle;
     else if (objectType === 'daisy') shape = StitchShape.Daisy;
-    if (scanner.hasAttribute(Join) && this.joinPreviousLine(points, right, bottom)) return;
-    if (hasLength || scanner.hasAttribute(Keep))
+    if (element.hasAttribute(Join) && this.joinPreviousLine(points, right, bottom)) return;
+    if (hasLength || element.hasAttribute(Keep))
       this.addFreeStitch(shape, points, Math.ceil(right), Math.ceil(bottom));
   }
 
@@ -147,9 +184,9 @@ export class StitchCollector {
 
   /** Returns false when the previous stitch is not a line of the same thread. */
   private joinPreviousLine(points: number[], right: number, bottom: number): boolean {
-    const { scanner, stitches } = this;
-    const use = this.usesByPaletteIndex.get(scanner.getNumber(PaletteIndex));
-    const lastIndex = stitches.count - 1;
+    const { element, stitches } = this;
+    const use = this.usesByPaletteIndex.get(element.getNumber(PaletteIndex));
+    const lastIndex = stitches.listedCount - 1;
     if (
       !use ||
       stitches.shapes[lastIndex] !== StitchShape.Line ||
@@ -158,7 +195,7 @@ export class StitchCollector {
       return false;
     }
     stitches.appendPoints(
-      scanner.getNumber(Join) === JoinKind.SamePolyline ? points.slice(2) : [NaN, NaN, ...points],
+      element.getNumber(Join) === JoinKind.SamePolyline ? points.slice(2) : [NaN, NaN, ...points],
     );
     use.width = Math.max(use.width, Math.ceil(right));
     use.height = Math.max(use.height, Math.ceil(bottom));
@@ -166,19 +203,19 @@ export class StitchCollector {
   }
 
   private collectObject(): void {
-    const { scanner } = this;
-    const x = scanner.getNumber(scanner.hasAttribute(X1) ? X1 : X);
-    const y = scanner.getNumber(scanner.hasAttribute(Y1) ? Y1 : Y);
+    const { element } = this;
+    const x = element.getNumber(element.hasAttribute(X1) ? X1 : X);
+    const y = element.getNumber(element.hasAttribute(Y1) ? Y1 : Y);
     if (!isCoordinate(x) || !isCoordinate(y)) {
       this.omissionCounts['invalid-coordinate']++;
       return;
     }
     const cellX = Math.floor(x);
     const cellY = Math.floor(y);
-    const objectType = scanner.getKeyword(ObjectType);
+    const objectType = element.getKeyword(ObjectType);
     const gridShape = this.getObjectGridShape(objectType, x - cellX, y - cellY);
     if (gridShape !== undefined) {
-      this.addGridStitch(gridShape, cellX, cellY, scanner.getNumber(PaletteIndex));
+      this.addGridStitch(gridShape, cellX, cellY, element.getNumber(PaletteIndex));
       return;
     }
 
@@ -199,12 +236,12 @@ export class StitchCollector {
     fractionY: number,
   ): StitchShape | undefined {
     if (objectType === 'tent') {
-      return this.scanner.getNumber(OxsAttribute.Direction) === 1
+      return this.element.getNumber(OxsAttribute.Direction) === 1
         ? StitchShape.HalfBackslash
         : StitchShape.HalfSlash;
     }
     if (objectType === 'quarter' || objectType === 'petite') {
-      const petite = this.scanner.getKeyword(OxsAttribute.Petite);
+      const petite = this.element.getKeyword(OxsAttribute.Petite);
       const topLeftShape =
         petite === 'false' || petite === '0' ? StitchShape.QuarterTopLeft : StitchShape.PetiteTopLeft;
       return topLeftShape + (fractionX >= 0.5 ? 1 : 0) + (fractionY >= 0.5 ? 2 : 0);
@@ -215,24 +252,25 @@ export class StitchCollector {
   private addGridStitch(shape: StitchShape, x: number, y: number, paletteIndex: number): void {
     if (paletteIndex === CLOTH_INDEX) return;
     const { slot } = this.recordUse(paletteIndex, x + 1, y + 1);
+    if (this.element.hasAttribute(Keep) && shape !== StitchShape.Cross)
+      this.keptIndices.add(this.stitches.listedCount);
     this.stitches.addGridStitch(shape, x, y, slot, this.isMarked());
   }
 
   private addFreeStitch(shape: StitchShape, points: number[], width: number, height: number): void {
-    const paletteIndex = this.scanner.getNumber(PaletteIndex);
+    const paletteIndex = this.element.getNumber(PaletteIndex);
     if (paletteIndex === CLOTH_INDEX) return;
     const use = this.recordUse(paletteIndex, width, height);
     if (shape === StitchShape.Bead || shape === StitchShape.Bugle) use.beadCount++;
+    if (this.element.hasAttribute(Keep)) this.keptIndices.add(this.stitches.listedCount);
     this.stitches.addFreeStitch(shape, points, use.slot, this.isMarked());
   }
 
-  /** Records the stitch that is about to be added. */
   private recordUse(paletteIndex: number, width: number, height: number): PaletteUse {
     const use = this.usesByPaletteIndex.get(paletteIndex) ?? this.createUse(paletteIndex);
     use.stitchCount++;
     if (width > use.width) use.width = width;
     if (height > use.height) use.height = height;
-    if (this.scanner.hasAttribute(Keep)) this.keptIndices.add(this.stitches.count);
     return use;
   }
 
@@ -249,7 +287,6 @@ export class StitchCollector {
   }
 
   private isMarked(): boolean {
-    const marked = this.scanner.getKeyword(Marked);
-    return marked === 'true' || marked === '1';
+    return isTrue(this.element.getKeyword(Marked));
   }
 }

@@ -48,8 +48,7 @@ function formatPaletteItem(thread: PatternThread, threadIndex: number): string {
     printcolor: color,
     blendcolor: 'nil',
     strands: thread.strands,
-    // Programs read a digit as a position in their own font.
-    symbol: /\d/.test(thread.symbol) ? null : thread.symbol,
+    symbol: thread.symbol,
     bsstrands: thread.backstitchStrands,
     bscolor: color,
     [KEEP_ATTRIBUTE]: 'true',

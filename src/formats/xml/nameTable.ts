@@ -56,3 +56,10 @@ export function createNameTable(idsByName: Record<string, number>): NameTable {
   }
   return { transitions, ids };
 }
+
+/** `name` consists of ASCII name characters. */
+export function findNameId({ transitions, ids }: NameTable, name: string): number {
+  let state = START_STATE;
+  for (let index = 0; index < name.length; index++) state = transitions[state + name.charCodeAt(index)];
+  return ids[state >> 8];
+}

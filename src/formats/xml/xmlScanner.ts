@@ -31,11 +31,21 @@ const ATTRIBUTE_ID_COUNT = 31;
 const MAX_CACHED_KEYWORDS = 16;
 const MAX_EXACT_DIGITS = 15;
 
+/** The attributes of one element, by the ids of a `NameTable`. */
+export interface ElementAttributes {
+  /** An empty value counts as missing. */
+  hasAttribute(id: number): boolean;
+  /** Returns NaN when the attribute is missing or not a number. */
+  getNumber(id: number): number;
+  /** Returns the trimmed, lower-case value, or '' when the attribute is missing. */
+  getKeyword(id: number): string;
+}
+
 /**
  * A pull scanner that checks well-formedness and reads attributes straight from the bytes, without allocating per
  * element. It exists because a chart has up to millions of stitch elements. The fields describe the current tag.
  */
-export class XmlScanner {
+export class XmlScanner implements ElementAttributes {
   /** The offset after the current tag. */
   offset = 0;
   tagStart = 0;
@@ -88,23 +98,27 @@ export class XmlScanner {
     }
   }
 
+  /** Continues at `offset`, which follows the end of the current element or of a later sibling. */
+  skipSiblings(offset: number): void {
+    this.openNameStarts.length = this.depth;
+    this.offset = offset;
+  }
+
   /** Namespace declarations do not count. */
   hasAttributes(): boolean {
     return (this.attributeMask & ~(1 << NAMESPACE_DECLARATION)) !== 0;
   }
 
   hasAttribute(id: number): boolean {
-    return (this.attributeMask & (1 << id)) !== 0;
+    return (this.attributeMask & (1 << id)) !== 0 && this.valueEnds[id] > this.valueStarts[id];
   }
 
-  /** Returns NaN when the attribute is missing or not a number. */
   getNumber(id: number): number {
     if ((this.attributeMask & (1 << id)) === 0) return NaN;
     const integer = this.integers[id];
     return integer >= 0 ? integer : this.readDecimal(this.valueStarts[id], this.valueEnds[id]);
   }
 
-  /** Returns the trimmed, lower-case value, or '' when the attribute is missing. Recent values are cached. */
   getKeyword(id: number): string {
     if ((this.attributeMask & (1 << id)) === 0) return '';
     const { keywords } = this;

@@ -38,7 +38,7 @@ function getEncoding(bytes: Uint8Array): string {
 }
 
 function createSource(bytes: Uint8Array, encoding: string): XmlSource {
-  const decoder = new TextDecoder(encoding);
+  const decoder = new TextDecoder(encoding, { ignoreBOM: true });
   return { bytes, decode: (start, end) => decoder.decode(bytes.subarray(start, end)) };
 }
 

@@ -118,19 +118,24 @@ interface CellGrid {
   partialRecordCount: number;
 }
 
-/** Reads the partial-stitch records and adds the stitches of every cell. */
-export function* readGridStitches(reader: ByteReader, grid: CellGrid, stitches: StitchList): Steps<void> {
+/** Reads the partial-stitch records and adds the stitches of every cell. Returns 1 per palette index of a cross. */
+export function* readGridStitches(
+  reader: ByteReader,
+  grid: CellGrid,
+  stitches: StitchList,
+): Steps<Uint8Array> {
   const { values, width, partialRecordCount } = grid;
   const records = reader.readRecord(PARTIAL_RECORD_BYTES * partialRecordCount);
+  const usedFlags = new Uint8Array(256);
   const addRange = (start: number, end: number): void => {
-    const { Cross } = StitchShape;
     for (let cell = start; cell < end; cell++) {
       const value = values[cell];
       if (value >> 8 === EMPTY_CELL) continue;
       const x = cell % width;
       const y = (cell - x) / width;
       if (value >> 8 === 0) {
-        stitches.addGridStitch(Cross, x, y, value);
+        stitches.addCross(x, y, value);
+        usedFlags[value] = 1;
       } else if (value >= PARTIAL_CELL && value - PARTIAL_CELL < partialRecordCount) {
         addPartStitches(stitches, records, PARTIAL_RECORD_BYTES * (value - PARTIAL_CELL), x, y);
       } else {
@@ -140,4 +145,5 @@ export function* readGridStitches(reader: ByteReader, grid: CellGrid, stitches: 
     checkStitchCount(stitches.count);
   };
   yield* processInBatches(values.length, addRange, BATCH_SIZE / 2);
+  return usedFlags;
 }

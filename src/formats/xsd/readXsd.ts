@@ -19,16 +19,11 @@ const HEADER = {
   paletteSize: 761,
 };
 
-/** Returns 1 for each palette index that a stitch uses. An index is one byte. */
-function* findUsedIndices({ paletteIndices, count }: StitchList, paletteSize: number): Steps<Uint8Array> {
-  const usedFlags = new Uint8Array(256);
-  yield* processInBatches(count, (start, end) => {
+/** Sets the flag of each palette index that a listed stitch uses. */
+function* flagListedIndices({ paletteIndices, listedCount }: StitchList, usedFlags: Uint8Array): Steps<void> {
+  yield* processInBatches(listedCount, (start, end) => {
     for (let index = start; index < end; index++) usedFlags[paletteIndices[index]] = 1;
   });
-  const invalidIndex = usedFlags.indexOf(1, paletteSize);
-  if (invalidIndex >= 0)
-    throw new PatternFileError('corrupt', `paletteIndex=${invalidIndex} with paletteSize=${paletteSize}`);
-  return usedFlags;
 }
 
 /** Reads a Pattern Maker version 4 file. It has no offset table, so the sections are read in order. */
@@ -43,15 +38,18 @@ export function* readXsd(bytes: Uint8Array): Steps<PatternContent> {
 
   const values = yield* scaleProgress(readCellValues(reader, width * height), 0, 0.25);
   const objectCount = header.getUint16(HEADER.objectCount);
-  const stitches = new StitchList(values.length + objectCount);
+  const stitches = new StitchList();
   const grid = { values, width, partialRecordCount: header.getUint32(HEADER.partialRecordCount) };
-  yield* scaleProgress(readGridStitches(reader, grid, stitches), 0.25, 0.5);
+  const usedFlags = yield* scaleProgress(readGridStitches(reader, grid, stitches), 0.25, 0.5);
   const models = yield* readModels(reader);
   const objects = yield* scaleProgress(readObjects(reader, objectCount, models, stitches), 0.5, 0.55);
   checkHasStitches(stitches.count);
   checkStitchCount(stitches.count);
 
-  const usedFlags = yield* scaleProgress(findUsedIndices(stitches, entries.length), 0.55, 0.6);
+  yield* scaleProgress(flagListedIndices(stitches, usedFlags), 0.55, 0.6);
+  const invalidIndex = usedFlags.indexOf(1, entries.length);
+  if (invalidIndex >= 0)
+    throw new PatternFileError('corrupt', `paletteIndex=${invalidIndex} with paletteSize=${entries.length}`);
   const { threads, threadIndices } = mergePalette(entries, (index) => usedFlags[index] === 1);
   const assembly = assembleChart({
     ...details,

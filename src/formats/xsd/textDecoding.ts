@@ -1,8 +1,10 @@
 import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 const SPACE = 0x20;
-const MAX_SAMPLE_BYTES = 2048;
+const MAX_SAMPLE_BYTES = 1024;
+/** chardet gives this confidence to every multi-byte encoding when the text is too short to tell. */
+const UNDECIDED_CONFIDENCE = 10;
 
 export type DecodeText = (field: Uint8Array) => string;
 
@@ -17,8 +19,10 @@ function isAscii(field: Uint8Array): boolean {
  */
 export function createTextDecoder(fields: Uint8Array[]): DecodeText {
   const sample = fields.filter((field) => !isAscii(field)).flatMap((field) => [...field, SPACE]);
-  const label = sample.length > 0 ? detect(Uint8Array.from(sample.slice(0, MAX_SAMPLE_BYTES))) : null;
-  const encoding = normalizeEncoding(label ?? 'utf-8');
+  const matches = sample.length > 0 ? analyse(Uint8Array.from(sample.slice(0, MAX_SAMPLE_BYTES))) : [];
+  const encoding = normalizeEncoding(
+    matches.find(({ confidence }) => confidence > UNDECIDED_CONFIDENCE)?.name ?? '',
+  );
   const decoder = new TextDecoder(
     encoding === null || encoding === 'replacement' ? 'windows-1252' : encoding,
   );
