@@ -52,7 +52,7 @@ export function* fillCellPixels(
   table: StitchTable,
   doneMask: DoneMask,
   { bounds, threadColors, includesPartStitches }: CellPixelOptions,
-): Steps<Uint8Array> {
+): Steps<Uint32Array> {
   const { cells, shapes, threadIndices, width } = table;
   const palette = new Uint32Array(Uint8Array.from(threadColors.flatMap((color) => [...color, 255])).buffer);
   const pixels = new Uint32Array(bounds.width * bounds.height);
@@ -69,5 +69,5 @@ export function* fillCellPixels(
       pixels[cell - y * skippedColumnCount - originOffset] = palette[2 * threadIndices[index] + doneBit];
     }
   });
-  return new Uint8Array(pixels.buffer);
+  return pixels;
 }

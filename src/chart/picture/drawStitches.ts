@@ -1,7 +1,5 @@
 import {
-  AlphaType,
   BlendMode,
-  ColorType,
   FilterMode,
   MipmapMode,
   PaintStyle,
@@ -25,6 +23,7 @@ import {
 } from '@/domain/pattern';
 import { getFreeGeometry, GRID_GEOMETRIES, type StitchGeometry } from '@/domain/progress/stitchGeometry';
 
+import { createImage } from '../pixels';
 import { fillCellPixels, type CellBounds } from './cellPixels';
 import type { Channels } from './pictureColors';
 
@@ -33,10 +32,12 @@ const MIN_CROSS_CELL_SIZE = 3;
 /** Thread covers the fabric more thickly than a chart's crosses do. */
 const LEG_WIDTH_FACTOR = 1.15;
 const MIN_LEG_PIXELS = 0.8;
-const SHADOW_BRIGHTNESS = 0.72;
-const LOWER_LEG_BRIGHTNESS = 0.9;
+const SHADOW_BRIGHTNESS = 0.8;
+const LOWER_LEG_BRIGHTNESS = 0.94;
 /** The opacity of the thread's color between the legs, which keeps a small picture saturated. */
-const GAP_OPACITY = 0.45;
+const SMALL_CELL_GAP_OPACITY = 0.65;
+const LARGE_CELL_GAP_OPACITY = 0.35;
+const MIN_LARGE_CELL_SIZE = 10;
 const WHITE: Channels = [255, 255, 255];
 
 /** Sized so that a step takes a few milliseconds. */
@@ -53,9 +54,8 @@ export interface StitchDrawing {
   cellSize: number;
 }
 
-export function toSkiaColor([red, green, blue]: Channels, brightness = 1, opacity = 1): SkColor {
-  const scale = brightness / 255;
-  return Float32Array.of(red * scale, green * scale, blue * scale, opacity);
+export function toSkiaColor(channels: Channels, brightness = 1, opacity = 1): SkColor {
+  return Float32Array.from([...channels.map((channel) => (channel / 255) * brightness), opacity]);
 }
 
 /** A CPU surface, which needs no graphics context and so works on the JavaScript thread. */
@@ -91,7 +91,8 @@ function createCrossTile(cellSize: number): SkImage {
   const paint = createLegPaint();
   const { legs, legWidth } = GRID_GEOMETRIES[StitchShape.Cross];
   const lowerLegColor = WHITE.map((channel) => channel * LOWER_LEG_BRIGHTNESS);
-  canvas.clear(toSkiaColor(WHITE, LOWER_LEG_BRIGHTNESS, GAP_OPACITY));
+  const gapOpacity = cellSize < MIN_LARGE_CELL_SIZE ? SMALL_CELL_GAP_OPACITY : LARGE_CELL_GAP_OPACITY;
+  canvas.clear(toSkiaColor(WHITE, 1, gapOpacity));
   canvas.scale(cellSize, cellSize);
   drawLeg(canvas, paint, legs.slice(0, 4), legWidth * LEG_WIDTH_FACTOR, lowerLegColor);
   drawLeg(canvas, paint, legs.slice(4), legWidth * LEG_WIDTH_FACTOR, WHITE);
@@ -111,11 +112,7 @@ function* drawCells(canvas: SkCanvas, drawing: StitchDrawing): Steps<void> {
     includesPartStitches: !hasCrosses,
   });
   const { width, height } = bounds;
-  const data = Skia.Data.fromBytes(pixels);
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  const cellImage = Skia.Image.MakeImage(info, data, 4 * width);
-  if (!cellImage) throw new Error(`Skia could not create an image with width=${width}, height=${height}`);
-
+  const cellImage = createImage(pixels, width, height);
   const tile = createCrossTile(cellSize);
   const createShader = (image: SkImage, scale: number) =>
     image.makeShaderOptions(
@@ -138,7 +135,7 @@ function* drawCells(canvas: SkCanvas, drawing: StitchDrawing): Steps<void> {
       Math.ceil(PIXELS_PER_STEP / pixelWidth),
     );
   } finally {
-    [paint, crossShader, tileShader, colorShader, tile, cellImage, data].forEach((item) => item.dispose());
+    [paint, crossShader, tileShader, colorShader, tile, cellImage].forEach((item) => item.dispose());
   }
 }
 

@@ -12,7 +12,7 @@ const MAX_CELL_SIZE = 48;
 const FULL_COVERAGE_FRACTION = 0.9;
 
 export interface PictureOptions {
-  /** The longer side of the design, in pixels. A design of more cells than this gets one pixel per cell. */
+  /** The maximum length of the design's longer side, in pixels. */
   maxSide: number;
   /** The fabric around the design, as a fraction of its longer side. */
   marginFraction?: number;
@@ -38,10 +38,16 @@ function* drawPicture(chart: Chart, doneMask: DoneMask, options: PictureOptions)
   const overhang = isFullCoverage ? 0 : 0.5;
   const margin = Math.ceil((overhang + longerSide * (options.marginFraction ?? 0)) * cellSize);
 
-  const surface = createSurface(bounds.width * cellSize + 2 * margin, bounds.height * cellSize + 2 * margin);
+  // Below 1 only for a design with more cells than `maxSide`.
+  const scale = Math.min(1, options.maxSide / longerSide);
+  const getPixelLength = (cellCount: number): number =>
+    Math.max(1, Math.floor((cellCount * cellSize + 2 * margin) * scale));
+
+  const surface = createSurface(getPixelLength(bounds.width), getPixelLength(bounds.height));
   try {
     const canvas = surface.getCanvas();
     canvas.clear(toSkiaColor(colors.fabric));
+    canvas.scale(scale, scale);
     canvas.translate(margin, margin);
     yield* drawStitches(canvas, { table, doneMask, threadColors: colors.threads, bounds, cellSize });
     const image = surface.makeImageSnapshot();

@@ -10,7 +10,8 @@ import { renderPicture } from './renderPicture';
 const FILE_PREFIX = 'thumbnail-';
 /** Incrementing it redraws every thumbnail. */
 const DRAWING_VERSION = 1;
-const MAX_SIDE = 900;
+/** PNG encoding cannot be interrupted, and its duration grows with the pixel count. */
+const MAX_SIDE = 720;
 
 export interface Thumbnail {
   uri: string;

@@ -64,7 +64,7 @@ export function runImport(
     const fileName = file.name;
     let failure: ImportFailure = 'access-denied';
     try {
-      checkPatternFile({ fileName, byteCount: file.size || undefined });
+      checkPatternFile({ fileName, byteCount: file.size });
       const bytes = await file.readBytes();
 
       failure = 'unexpected';

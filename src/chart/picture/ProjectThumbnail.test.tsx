@@ -1,0 +1,67 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { updateProject } from '@/store/records';
+import { buildChart } from '@dev/charts';
+import { seedProject } from '@dev/testing';
+import { renderApp, type RenderedApp } from '@dev/testing/renderApp';
+
+function findThumbnail() {
+  return screen.findByTestId('project-thumbnail', { includeHiddenElements: true });
+}
+
+function listThumbnailPaths({ services }: RenderedApp) {
+  return [...services.files.entries.keys()].filter((path) => path.includes('/thumbnail-'));
+}
+
+function changeProgress({ runtime: { store } }: RenderedApp) {
+  const [projectId] = Object.keys(store.getState().records.projects);
+  return act(async () => store.dispatch(updateProject(projectId, { doneCount: 1, lastStitchedAt: 5 })));
+}
+
+async function renderThumbnail() {
+  const app = await renderApp({ seed: (runtime) => seedProject(runtime, buildChart(['ab'])) });
+  await findThumbnail();
+  return app;
+}
+
+it('shows a stored thumbnail without reading the chart or the mask', async () => {
+  const app = await renderThumbnail();
+  app.services.files.readPaths.length = 0;
+
+  await app.restart();
+  await findThumbnail();
+
+  expect(app.services.files.readPaths).toEqual([]);
+});
+
+it('replaces the thumbnail file when the progress changes', async () => {
+  const app = await renderThumbnail();
+
+  await changeProgress(app);
+
+  await waitFor(() => expect(listThumbnailPaths(app)).toEqual([expect.stringContaining('-1-5_')]));
+});
+
+it('redraws a thumbnail only once its screen is focused again', async () => {
+  const app = await renderThumbnail();
+  await app.user.press(screen.getByRole('tab', { name: 'More' }));
+  app.services.files.readPaths.length = 0;
+
+  await changeProgress(app);
+  expect(app.services.files.readPaths).toEqual([]);
+  await app.user.press(screen.getByRole('tab', { name: 'Projects' }));
+
+  await waitFor(() => expect(listThumbnailPaths(app)).toEqual([expect.stringContaining('-1-5_')]));
+});
+
+it('redraws a thumbnail whose file cannot be decoded', async () => {
+  const app = await renderThumbnail();
+  const [path] = listThumbnailPaths(app);
+  const pngBytes = app.services.files.entries.get(path);
+  app.services.files.entries.set(path, new Uint8Array(3));
+  const image = await findThumbnail();
+
+  await act(async () => image.props.onError({ nativeEvent: { error: 'truncated' } }));
+
+  await waitFor(() => expect(app.services.files.entries.get(path)).toEqual(pngBytes));
+});
