@@ -1,11 +1,11 @@
 """Resolves the thread keys used by designs against the DMC table."""
 
-import csv
+import json
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
-DMC_TABLE_PATH = Path(__file__).resolve().parents[3] / "data" / "dmc.csv"
+DMC_TABLE_PATH = Path(__file__).resolve().parents[3] / "data" / "dmc.json"
 
 Rgb = tuple[int, int, int]
 
@@ -32,10 +32,9 @@ BEADS = {
 @cache
 def load_dmc_table() -> dict[str, Thread]:
     threads = {}
-    with DMC_TABLE_PATH.open(encoding="utf-8", newline="") as file:
-        for row in csv.DictReader(file):
-            red, green, blue = bytes.fromhex(row["rgb"].removeprefix("#"))
-            threads[row["code"]] = Thread(row["code"], row["name"], (red, green, blue))
+    for row in json.loads(DMC_TABLE_PATH.read_bytes()):
+        red, green, blue = bytes.fromhex(row["rgb"].removeprefix("#"))
+        threads[row["code"]] = Thread(row["code"], row["name"], (red, green, blue))
     return threads
 
 
