@@ -8,10 +8,10 @@ interface NumberRange {
   isInteger?: boolean;
 }
 
-/** In an integer field, `1,000` and `1 000` are thousands, as the app itself prints them. */
+/** In an integer field, `1,000`, `1.000` and `1 000` are all a thousand. */
 function parseInteger(text: string): number | null {
   const trimmed = text.trim();
-  const value = parseDecimal(/^\d{1,3}([,\s]\d{3})+$/.test(trimmed) ? trimmed.replace(/\D/g, '') : trimmed);
+  const value = parseDecimal(/^\d{1,3}([.,\s]\d{3})+$/.test(trimmed) ? trimmed.replace(/\D/g, '') : trimmed);
   return Number.isInteger(value) ? value : null;
 }
 

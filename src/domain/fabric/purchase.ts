@@ -44,6 +44,6 @@ export function getFabricPurchase(plan: FabricPlan): FabricPurchase {
     fatQuarterCount,
     meterCount: countPieces(cut, { width: METER_INCHES, height: boltWidth }),
     singleCut:
-      fatQuarterCount === 1 ? { name: 'Fat quarter', size: fatQuarter } : findBoltCut(cut, boltWidth),
+      fatQuarterCount === 1 ? { name: 'fat quarter', size: fatQuarter } : findBoltCut(cut, boltWidth),
   };
 }

@@ -1,5 +1,5 @@
 import { Badge, MenuGroup, MenuRow } from '@/components/common';
-import { formatSize, getFabricSize, listFittingFabrics } from '@/domain/fabric';
+import { formatSize, listFittingFabrics } from '@/domain/fabric';
 import type { FabricPlan } from '@/domain/records';
 import { formatCount } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -18,7 +18,7 @@ export function FittingFabrics({ plan }: { plan: FabricPlan }) {
         <MenuRow
           key={fabric.id}
           title={`${fabric.color} ${fabric.count}-count ${fabric.kind === 'other' ? 'fabric' : fabric.kind}`.trim()}
-          subtitle={`Cut ${formatSize(cut, plan.unit)} from ${formatSize(getFabricSize(fabric), plan.unit)}${threadsOver === 2 ? ', over two' : ''}`}
+          subtitle={`Cut ${formatSize(cut, plan.unit)}${threadsOver === 2 ? ', over two' : ''}`}
           trailing={<Badge label="Fits" tone="success" />}
           onPress={() => navigation.navigate('FabricForm', { fabricId: fabric.id })}
         />

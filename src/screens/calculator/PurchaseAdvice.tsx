@@ -13,8 +13,8 @@ export function PurchaseAdvice({ plan }: { plan: FabricPlan }) {
       {singleCut ? (
         <MenuRow
           icon="cut-outline"
-          title={singleCut.name}
-          subtitle={`The smallest single cut that fits, ${formatSize(singleCut.size, plan.unit)}`}
+          title={`Smallest cut: ${singleCut.name}`}
+          subtitle={`One piece of ${formatSize(singleCut.size, plan.unit)}`}
         />
       ) : (
         <MenuRow

@@ -28,11 +28,7 @@ export function FinishedProjectsScreen() {
         renderItem={({ item }) => <FinishedCard project={item} style={styles.card} />}
         contentContainerStyle={{ paddingHorizontal: SPACING.lg - CARD_MARGIN, paddingBottom }}
         ListEmptyComponent={
-          <EmptyState
-            motif="star"
-            title="Nothing finished yet"
-            message="Each project that reaches 100% is shown here."
-          />
+          <EmptyState motif="star" title="Nothing finished yet" message="Reach 100% to hang a piece here." />
         }
       />
     </Screen>

@@ -20,7 +20,7 @@ export function FinishedSection() {
         <MenuRow
           icon="ribbon-outline"
           title="Nothing finished yet"
-          subtitle="Each project that reaches 100% is shown here"
+          subtitle="Reach 100% to hang a piece here"
         />
       </MenuGroup>
     );

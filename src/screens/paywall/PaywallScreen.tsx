@@ -31,7 +31,7 @@ const PURCHASE_NOTICES = {
     title: 'Waiting for approval',
     message: 'Premium will unlock by itself once the store confirms your purchase.',
   },
-  cancelled: { tone: 'info', message: 'The purchase was cancelled. You have not been charged.' },
+  cancelled: { tone: 'info', message: 'Cancelled. You have not been charged.' },
   failed: {
     tone: 'error',
     title: 'The purchase did not go through',
@@ -100,7 +100,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           Stitch without limits
         </Text>
         <Text tone="muted" align="center">
-          {feature ? REASONS[feature] : 'Crosslet Premium, for every project you have in mind.'}
+          {feature ? REASONS[feature] : 'Premium has room for every project.'}
         </Text>
       </View>
       <BenefitList />

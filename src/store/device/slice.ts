@@ -12,6 +12,8 @@ interface DeviceState {
   /** The number of stored values that failed validation at start-up. */
   damagedValueCount: number;
   today: LocalDate;
+  /** Minutes from local time to UTC. A change means travel or daylight saving time. */
+  timeZoneOffset: number;
 }
 
 const deviceSlice = createSlice({
@@ -23,6 +25,7 @@ const deviceSlice = createSlice({
     isSaveFailing: false,
     damagedValueCount: 0,
     today: toLocalDate(Date.now()),
+    timeZoneOffset: new Date().getTimezoneOffset(),
   }),
   reducers: {
     deviceChanged(state, action: PayloadAction<Partial<DeviceState>>) {

@@ -29,8 +29,13 @@ export function loadDeviceId(): AppThunk<Promise<void>> {
 
 export function refreshToday(): AppThunk {
   return (dispatch, getState) => {
-    const today = toLocalDate(Date.now());
-    if (today !== getState().device.today) dispatch(deviceChanged({ today }));
+    const now = new Date();
+    const today = toLocalDate(now);
+    const timeZoneOffset = now.getTimezoneOffset();
+    const { device } = getState();
+    if (today !== device.today || timeZoneOffset !== device.timeZoneOffset) {
+      dispatch(deviceChanged({ today, timeZoneOffset }));
+    }
   };
 }
 

@@ -14,6 +14,7 @@ function createRemindersSelector(): (state: RootState) => Reminder[] {
     (state: RootState) => selectTodayProgress(state).goal,
     (state: RootState) => selectTodayProgress(state).isMet,
     selectToday,
+    (state: RootState) => state.device.timeZoneOffset,
     (isEnabled, time, goal, isMet) => {
       if (!isEnabled) return [];
       const body = goal
