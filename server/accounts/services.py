@@ -10,7 +10,7 @@ from kombu.exceptions import OperationalError
 
 from accounts.models import CODE_LIFETIME, Account, SignInCode
 from accounts.rate_limits import enforce_rate_limit, reset_rate_limit
-from accounts.tasks import send_sign_in_code
+from accounts.tasks import enqueue_sign_in_code
 from accounts.tokens import issue_token
 from core.errors import ApiError, ErrorCode
 
@@ -34,10 +34,7 @@ def request_sign_in_code(*, email: str, client_id: str) -> None:
             email=email, code_hash=_hash_code(email, code), expires_at=expires_at
         )
     try:
-        # argsrepr keeps the code out of the worker's logs.
-        send_sign_in_code.apply_async(
-            (sign_in_code.pk, code), expires=expires_at, argsrepr="(redacted)"
-        )
+        enqueue_sign_in_code(sign_in_code, code)
     except OperationalError as error:
         logger.exception("Could not enqueue the sign-in mail")
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The mail queue is unavailable.") from error

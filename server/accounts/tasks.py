@@ -1,3 +1,5 @@
+from typing import Any
+
 from celery import shared_task
 from django.core.mail import send_mail
 from django.template.loader import render_to_string
@@ -5,9 +7,23 @@ from django.utils import timezone
 
 from accounts.models import CODE_LIFETIME, RateLimitCounter, SignInCode
 
+# Celery logs argsrepr in place of the arguments. A retry does not inherit it.
+REDACTION_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)"}
 
-# SMTPException is a subclass of OSError.
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, retry_backoff_max=30, max_retries=10)
+
+def enqueue_sign_in_code(sign_in_code: SignInCode, code: str) -> None:
+    send_sign_in_code.apply_async(
+        (sign_in_code.pk, code), expires=sign_in_code.expires_at, **REDACTION_OPTIONS
+    )
+
+
+@shared_task(
+    autoretry_for=(OSError,),  # Includes SMTPException.
+    retry_backoff=2,
+    retry_backoff_max=30,
+    max_retries=10,
+    retry_kwargs={**REDACTION_OPTIONS},
+)
 def send_sign_in_code(sign_in_code_id: int, code: str) -> None:
     """Mail the code unless it has expired, been used or been replaced since it was enqueued."""
     sign_in_code = SignInCode.objects.filter(

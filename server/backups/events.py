@@ -1,5 +1,6 @@
 """Channel layer messages to BackupEventsConsumer, whose method names match their types."""
 
+import asyncio
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,8 @@ from channels.layers import channel_layers
 from django.db import transaction
 
 from accounts.models import DeviceToken
+
+SEND_TIMEOUT_SECONDS = 2
 
 
 def get_group_name(account_id: UUID) -> str:
@@ -24,8 +27,9 @@ def announce_token_deletion(token: DeviceToken) -> None:
 
 
 def _send_on_commit(account_id: UUID, message: dict[str, Any]) -> None:
-    def send_message() -> None:
-        async_to_sync(channel_layers["default"].group_send)(get_group_name(account_id), message)
+    async def send_message() -> None:
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await channel_layers["default"].group_send(get_group_name(account_id), message)
 
     # robust: a committed write must not be reported as failed because Redis is down.
-    transaction.on_commit(send_message, robust=True)
+    transaction.on_commit(lambda: async_to_sync(send_message)(), robust=True)

@@ -6,7 +6,7 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from backups.models import BackupFile, Revision
+from backups.models import BackupFile
 
 MAX_INTEGER = 2**31 - 1
 
@@ -67,13 +67,13 @@ class PutRecordsSerializer(serializers.Serializer[Any]):
     snapshot = SnapshotField(source="snapshot_json")
 
 
-class BackupRevisionSerializer(serializers.Serializer[Revision]):
+class BackupRevisionSerializer(serializers.Serializer[Any]):
     revision = serializers.IntegerField(source="number")
     createdAt = serializers.DateTimeField(source="created_at")
     projectCount = serializers.IntegerField(source="project_count")
 
 
-class PutRecordsResultSerializer(serializers.Serializer[Revision]):
+class PutRecordsResultSerializer(serializers.Serializer[Any]):
     revision = serializers.IntegerField(source="number")
 
 

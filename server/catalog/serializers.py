@@ -3,7 +3,7 @@ from typing import Any
 from django.urls import reverse
 from rest_framework import serializers
 
-from catalog.models import CatalogEntry, CatalogThread, Collection, Difficulty, PatternFormat
+from catalog.models import CatalogEntry, CatalogThread, Difficulty, PatternFormat
 
 
 class CatalogQuerySerializer(serializers.Serializer[Any]):
@@ -17,7 +17,7 @@ class CatalogQuerySerializer(serializers.Serializer[Any]):
     collection = serializers.SlugField(required=False, help_text="A collection's id.")
 
 
-class CollectionReferenceSerializer(serializers.Serializer[Collection]):
+class CollectionReferenceSerializer(serializers.Serializer[Any]):
     id = serializers.CharField(source="slug")
     title = serializers.CharField()
 
@@ -43,7 +43,7 @@ class CatalogThreadSerializer(serializers.Serializer[CatalogThread]):
     blendParts = BlendPartSerializer(source="blend_parts", many=True)
 
 
-class CatalogEntrySerializer(serializers.Serializer[CatalogEntry]):
+class CatalogEntrySerializer(serializers.Serializer[Any]):
     id = serializers.CharField(source="slug")
     title = serializers.CharField()
     author = serializers.CharField()

@@ -83,6 +83,6 @@ class EntryThumbnailView(PublicView):
     )
     def get(self, request: Request, id: str) -> HttpResponseBase:
         storage_name = str(get_object_or_404(find_entries(), slug=id).thumbnail)
-        media_type, _ = mimetypes.guess_type(storage_name)
+        media_type, _ = mimetypes.guess_type(storage_name, strict=False)
         response = stream_stored_file(storage_name, media_type or BINARY_MEDIA_TYPE)
         return allow_caching(response, FILE_MAX_AGE_SECONDS)

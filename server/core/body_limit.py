@@ -1,23 +1,25 @@
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
-
+from asgiref.typing import (
+    ASGI3Application,
+    ASGIReceiveCallable,
+    ASGIReceiveEvent,
+    ASGISendCallable,
+    HTTPScope,
+)
 from django.conf import settings
 
 from core.errors import ApiError, ErrorCode
 from core.exception_handler import build_error_response
 
-Receive = Callable[[], Awaitable[Mapping[str, Any]]]
-Send = Callable[[Mapping[str, Any]], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
-
 
 class BodyLimitMiddleware:
     """Refuses an oversized body. Django's ASGI handler would spool it whole before any view."""
 
-    def __init__(self, application: Application) -> None:
+    def __init__(self, application: ASGI3Application) -> None:
         self.application = application
 
-    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         max_bytes = _get_max_bytes(scope["path"])
         if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
             await _send_refusal(send, max_bytes)
@@ -26,13 +28,14 @@ class BodyLimitMiddleware:
         received_bytes = 0
 
         # A chunked body declares no length, so it is counted as it arrives.
-        async def receive_within_limit() -> Mapping[str, Any]:
+        async def receive_within_limit() -> ASGIReceiveEvent:
             nonlocal received_bytes
             message = await receive()
-            received_bytes += len(message.get("body", b""))
-            if received_bytes > max_bytes:
-                await _send_refusal(send, max_bytes)
-                return {"type": "http.disconnect"}
+            if message["type"] == "http.request":
+                received_bytes += len(message["body"])
+                if received_bytes > max_bytes:
+                    await _send_refusal(send, max_bytes)
+                    return {"type": "http.disconnect"}
             return message
 
         await self.application(scope, receive_within_limit, send)
@@ -45,9 +48,15 @@ def _get_max_bytes(path: str) -> int:
     return settings.MAX_BODY_BYTES
 
 
-async def _send_refusal(send: Send, max_bytes: int) -> None:
+async def _send_refusal(send: ASGISendCallable, max_bytes: int) -> None:
     error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The request body exceeds {max_bytes} bytes.")
     response = build_error_response(error)
-    headers = [(b"content-type", b"application/json")]
-    await send({"type": "http.response.start", "status": response.status_code, "headers": headers})
-    await send({"type": "http.response.body", "body": response.content})
+    await send(
+        {
+            "type": "http.response.start",
+            "status": response.status_code,
+            "headers": [(b"content-type", b"application/json")],
+            "trailers": False,
+        }
+    )
+    await send({"type": "http.response.body", "body": response.content, "more_body": False})

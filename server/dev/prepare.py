@@ -43,8 +43,8 @@ def check_redis() -> None:
 def prepare_services() -> None:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
     django.setup()
-    create_database_if_missing()
     check_redis()
+    create_database_if_missing()
     call_command("migrate", verbosity=0)
     call_command("build_catalog")
 

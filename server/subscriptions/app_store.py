@@ -35,7 +35,9 @@ def verify_transaction(signed_transaction: str) -> StoreTransaction:
         leaf, intermediate = _load_certificates(unverified["header"])
         signed_at = parse_timestamp(unverified["payload"], "signedDate")
         public_key = _verify_chain(leaf, intermediate, signed_at)
-        payload = jwt.decode(signed_transaction, public_key, algorithms=["ES256"])
+        payload = jwt.decode(
+            signed_transaction, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"]
+        )
     except jwt.PyJWTError as error:
         raise InvalidTransactionError(f"The JWS is invalid: {error}") from error
 

@@ -6,7 +6,7 @@ from config.settings.base import *
 from config.settings.connections import build_channel_layers, build_databases, env
 
 SECRET_KEY = "tests-only"
-ALLOWED_HOSTS = ["testserver"]
+ALLOWED_HOSTS = ["testserver", "127.0.0.1"]
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 # The process id keeps concurrent test runs, and a running development worker, apart.
@@ -21,3 +21,5 @@ CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = build_channel_layers(REDIS_URL)
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
+
+REST_FRAMEWORK = {**REST_FRAMEWORK, "TEST_REQUEST_DEFAULT_FORMAT": "json"}

@@ -17,11 +17,12 @@ def build_databases(database_url: str) -> dict[str, Any]:
 
 
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
-    # socket_timeout must exceed the layer's 5-second blocking read.
-    host = {"address": redis_url, "socket_connect_timeout": 2, "socket_timeout": 7}
+    # RedisChannelLayer is unsuitable: on Python 3.11 with a socket_timeout, its read can ignore
+    # cancellation, which leaks the consumer of a socket that closes early.
+    host = {"address": redis_url, "socket_connect_timeout": 2, "socket_timeout": 2}
     return {
         "default": {
-            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
             "CONFIG": {"hosts": [host]},
         }
     }
