@@ -8,7 +8,7 @@ function parseNames<Name extends string>(
   validNames: Name[],
   defaultNames: Name[],
 ): Name[] {
-  const requestedNames = process.env[variableName]?.split(',') ?? defaultNames;
+  const requestedNames: string[] = process.env[variableName]?.split(',') ?? defaultNames;
   return requestedNames.map((requestedName) => {
     const name = validNames.find((validName) => validName === requestedName.trim());
     if (!name)

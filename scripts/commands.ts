@@ -25,7 +25,7 @@ export const SERVER_ENVIRONMENT = {
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
 /** Keeps the Expo CLI from contacting Expo's servers, so that it works without internet. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export const MISSING_SERVER_PACKAGES_MESSAGE =
   "The server's packages are not installed. Run: poetry -C server install";

@@ -7,10 +7,10 @@ import { App } from '@/App';
 import { createRuntime } from '@/runtime';
 
 import { getApiUrl } from '../getApiUrl';
-import { BrowserFileStore } from '../standIns/browserFileStore';
-import { browserTokenStore } from '../standIns/browserTokenStore';
 import type { DeviceSnapshot } from './automation';
 import { createPreviewServices } from './createPreviewServices';
+import { BrowserFileStore } from '../standIns/browserFileStore';
+import { browserTokenStore } from '../standIns/browserTokenStore';
 
 async function restoreSnapshot({ values, files, token }: DeviceSnapshot): Promise<void> {
   const fileStore = new BrowserFileStore();

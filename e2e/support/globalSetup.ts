@@ -3,9 +3,9 @@
  * E2E_PREVIEW_URL and E2E_API_URL each name a running server to use instead.
  */
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { findFreePort, ProcessGroup, type Command } from './ProcessGroup';
 import {
   API_ARGUMENTS,
   EXPO_CLI_PATH,
@@ -19,7 +19,9 @@ import {
   SERVER_ENVIRONMENT,
   WORKER_ARGUMENTS,
 } from '../../scripts/commands';
-import { findFreePort, ProcessGroup, type Command } from './ProcessGroup';
+
+/** `expo serve` accepts only a directory inside a project. */
+const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache');
 
 function createExpoCommand(...expoArguments: string[]): Command {
   return {
@@ -75,7 +77,8 @@ async function startApi(processes: ProcessGroup, runDirectory: string): Promise<
 export default async function startServers(): Promise<() => Promise<void>> {
   const needsApi = !process.env.E2E_API_URL;
   if (needsApi && !hasServerPackages()) throw new Error(MISSING_SERVER_PACKAGES_MESSAGE);
-  const runDirectory = await mkdtemp(path.join(tmpdir(), 'crosslet_e2e_'));
+  await mkdir(CACHE_DIRECTORY, { recursive: true });
+  const runDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'crosslet_e2e_'));
   const processes = new ProcessGroup();
 
   async function stopServers(): Promise<void> {
