@@ -1,6 +1,9 @@
 import { createServerApi, type ServerApi } from '@/api';
+import { BackupEngine } from '@/backup';
 import type { Services } from '@/services';
 import { createStorage } from '@/storage';
+import { loadAccount, loadToken, watchSession } from '@/store/account';
+import { createBackupHost, watchBackup } from '@/store/backup';
 import { createStore, type AppStore } from '@/store/createStore';
 import { deviceChanged, loadDeviceId, watchDevice } from '@/store/device';
 import { loadEntitlement, watchEntitlement } from '@/store/entitlement';
@@ -18,11 +21,17 @@ export interface Runtime extends Dependencies {
   stop(): void;
 }
 
+/** Call it while the entry point loads: it defines the background task, which the system may run at once. */
 export function createRuntime(services: Services, api: ServerApi = createServerApi(services)): Runtime {
   const storage = createStorage(services, (isSaveFailing) =>
     store.dispatch(deviceChanged({ isSaveFailing })),
   );
-  const store = createStore({ services, storage, api });
+  const backup = new BackupEngine(
+    { services, storage, api },
+    createBackupHost(() => store, api.session),
+  );
+  const dependencies = { services, storage, api, backup };
+  const store: AppStore = createStore(dependencies);
   const { dispatch } = store;
   let starting: Promise<void> | null = null;
   let stopCallbacks: (() => void)[] = [];
@@ -33,32 +42,43 @@ export function createRuntime(services: Services, api: ServerApi = createServerA
       dispatch(loadDeviceId()),
       dispatch(loadSettings()),
       dispatch(loadEntitlement()),
+      dispatch(loadAccount()),
     ]);
     dispatch(recordsLoaded(records));
     dispatch(deviceChanged({ damagedValueCount: storage.values.listDamagedKeys().length }));
+    await backup.load();
     // A leftover file only wastes space, so a failure here must not stop the app.
     await dispatch(deleteOrphanedFiles()).catch(() => undefined);
     stopCallbacks = [
       dispatch(watchDevice()),
       dispatch(watchEntitlement()),
       watchReminders(store, services.reminders),
+      dispatch(watchSession()),
+      watchBackup(store, dependencies),
     ];
   }
 
+  function start(): Promise<void> {
+    starting ??= loadAndWatch().catch((error: unknown) => {
+      starting = null;
+      throw error;
+    });
+    return starting;
+  }
+
+  services.backgroundTasks.defineBackupTask(async () => {
+    await start();
+    await dispatch(loadToken());
+    return (await backup.requestSync()) === 'synced';
+  });
+
   return {
-    services,
-    storage,
-    api,
+    ...dependencies,
     store,
-    start() {
-      starting ??= loadAndWatch().catch((error: unknown) => {
-        starting = null;
-        throw error;
-      });
-      return starting;
-    },
+    start,
     stop() {
       stopCallbacks.forEach((stop) => stop());
+      backup.stop();
       storage.writeQueue.stop();
     },
   };

@@ -1,1 +1,4 @@
+export * from './connectBackup';
+export * from './selectors';
 export * from './slice';
+export * from './thunks';

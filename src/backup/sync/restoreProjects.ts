@@ -1,0 +1,62 @@
+import { isApiError } from '@/api';
+import type { Project } from '@/domain/records';
+import { runInSlices } from '@/formats/runInSlices';
+
+import { isBackupError } from '../BackupError';
+import type { BackupContext, Progress } from '../context';
+import { findPatternFiles, verifyPatternFiles } from '../device/deviceFiles';
+import { installProject, listMissingProjects } from '../device/installProject';
+import { unpackPattern } from '../formats/patternPackage';
+import type { Snapshot } from '../formats/snapshot';
+
+export interface RestoreOptions {
+  signal: AbortSignal;
+  onProgress(progress: Progress): void;
+  /** Projects that the device has, and whose pattern files are checked and downloaded again if damaged. */
+  suspectProjectIds?: ReadonlySet<string>;
+}
+
+async function restoreProject(
+  context: BackupContext,
+  snapshot: Snapshot,
+  project: Project,
+  signal: AbortSignal,
+): Promise<void> {
+  const { api, storage } = context;
+  const pattern = snapshot.records.patterns[project.patternId];
+  if (!(await findPatternFiles(storage, pattern))) {
+    const bytes = await api.backup.getFile(pattern.id, { signal });
+    const files = await runInSlices(unpackPattern(pattern, bytes), { signal });
+    await verifyPatternFiles(context, pattern, project, files);
+    await storage.charts.writeFiles(pattern.id, files);
+  }
+  await installProject(context, snapshot, project);
+}
+
+/**
+ * Downloads the projects of `snapshot` that the device lacks. Each is usable as soon as it arrives, and a later call
+ * continues with the rest. Resolves to the number of projects whose backed-up files are missing or damaged.
+ */
+export async function restoreProjects(
+  context: BackupContext,
+  snapshot: Snapshot,
+  { signal, onProgress, suspectProjectIds }: RestoreOptions,
+): Promise<number> {
+  const allProjects = Object.values(snapshot.records.projects);
+  const suspectProjects = allProjects.filter(({ id }) => suspectProjectIds?.has(id));
+  const projects = new Set([...suspectProjects, ...listMissingProjects(context, snapshot)]);
+
+  let completedCount = 0;
+  let failedCount = 0;
+  for (const project of projects) {
+    onProgress({ completedCount: completedCount++, totalCount: projects.size });
+    try {
+      await restoreProject(context, snapshot, project, signal);
+    } catch (error) {
+      const isDamaged = isBackupError(error, 'damaged') || isBackupError(error, 'not-a-backup');
+      if (!isDamaged && !isApiError(error, 'not_found')) throw error;
+      failedCount++;
+    }
+  }
+  return failedCount;
+}

@@ -1,0 +1,4 @@
+export * from './isDeepEqual';
+export * from './mergeMasks';
+export * from './mergeRecord';
+export * from './mergeRecords';
