@@ -1,1 +1,3 @@
-export const viewerStackScreens = {};
+import { ViewerScreen } from './ViewerScreen';
+
+export const viewerStackScreens = { Viewer: ViewerScreen };

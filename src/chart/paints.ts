@@ -1,0 +1,14 @@
+import { PaintStyle, Skia, type SkPaint } from '@shopify/react-native-skia';
+
+export function createFillPaint(color: string): SkPaint {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  return paint;
+}
+
+export function createStrokePaint(color: string, width: number): SkPaint {
+  const paint = createFillPaint(color);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(width);
+  return paint;
+}

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton, Text } from '@/components/common';
+import { SIZES } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+const MAX_HEIGHT = 320;
+
+interface FloatingCardProps {
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A card over the chart. Unlike a sheet, it leaves the chart usable. */
+export function FloatingCard({ title, closeLabel, onClose, children }: FloatingCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="bodyStrong" accessibilityRole="header" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" accessibilityLabel={closeLabel} variant="plain" onPress={onClose} />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
+  card: {
+    alignSelf: 'flex-end',
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.dialogMaxWidth,
+    maxHeight: MAX_HEIGHT,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));
