@@ -16,6 +16,7 @@ export interface XsdThread {
 export interface XsdContent {
   width: number;
   height: number;
+  majorVersion?: number;
   title?: Text;
   palette?: XsdThread[];
   /** Row-major. A full stitch is its palette index; see also `XSD_EMPTY_CELL` and `XSD_PARTIAL_CELL`. */
@@ -141,6 +142,7 @@ export function buildXsd(content: XsdContent): Uint8Array {
   const sections = [
     encodeRecord(763, {
       0: encodeUint16(SIGNATURE),
+      8: encodeUint16(content.majorVersion ?? 4),
       741: encodeUint16(width, height, partialRecords.length, 0, objects.length, 14, 14),
       761: encodeUint16(palette.length),
     }),

@@ -10,7 +10,7 @@ export type PatternFileErrorCode =
   | 'other-xml'
   /** A `.cstx` file whose content is neither OXS nor XSD. */
   | 'encrypted-cstx'
-  /** A Pattern Maker signature of another version, or a text encoding that has no decoder. */
+  /** A Pattern Maker file of another version and layout, or a text encoding that has no decoder. */
   | 'unsupported-version'
   | 'unknown-format'
   | 'no-stitches'

@@ -14,9 +14,9 @@ import {
   getMergeKey,
   type PaletteEntry,
 } from '../threads';
-import { parseDecimal } from '../xml/xmlText';
 import { KEEP_ATTRIBUTE } from './oxsNames';
 import { createTagParser, type Attributes } from './parseTags';
+import { parseDecimal } from '../xml/xmlText';
 
 export const CLOTH_INDEX = 0;
 

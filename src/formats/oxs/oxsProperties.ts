@@ -1,7 +1,7 @@
 import type { ChartDetails } from '@/domain/pattern';
 
-import { parseDecimal } from '../xml/xmlText';
 import { createTagParser } from './parseTags';
+import { parseDecimal } from '../xml/xmlText';
 
 export interface OxsProperties extends Omit<ChartDetails, 'threads' | 'clothRgb'> {
   /** The declared size, or 0. */

@@ -9,14 +9,18 @@ export type Attributes = Partial<Record<string, string>>;
 /** The key under which fast-xml-parser stores a node's attributes when it preserves order. */
 const ATTRIBUTES_KEY = ':@';
 
+/** The library's `removeNSPrefix` does the same, but takes a fifth of its time on a palette. */
+function removePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
 /** Returns a function that reads consecutive empty-element tags, keeping the attributes that `namePattern` matches. */
 export function createTagParser(namePattern: RegExp): (tagTexts: string[]) => Attributes[] {
   const parser = new XMLParser({
     preserveOrder: true,
-    removeNSPrefix: true,
     attributeNamePrefix: '',
-    ignoreAttributes: (name) => !namePattern.test(name),
-    transformAttributeName: (name) => name.toLowerCase(),
+    ignoreAttributes: (name) => name.startsWith('xmlns') || !namePattern.test(removePrefix(name)),
+    transformAttributeName: (name) => removePrefix(name).toLowerCase(),
     // The library decodes numeric references only together with HTML's entities.
     processEntities: false,
     attributeValueProcessor: (_name, value) => unescapeXml(value),

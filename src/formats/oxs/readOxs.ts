@@ -4,10 +4,10 @@ import { checkChartSize, checkHasStitches, checkStitchCount, checkThreadCount } 
 import { OMISSION_REASONS, type PatternContent } from '../importedPattern';
 import { PatternFileError } from '../patternFileError';
 import { mergePalette } from '../threads';
-import type { XmlSource } from '../xml/xmlSource';
 import { removeUncountedStitches } from './duplicates';
 import { readPalette } from './oxsPalette';
 import { scanDocument } from './scanDocument';
+import type { XmlSource } from '../xml/xmlSource';
 
 export function* readOxs(source: XmlSource): Steps<PatternContent> {
   const { properties, paletteTags, collector } = yield* scaleProgress(scanDocument(source), 0, 0.8);

@@ -2,14 +2,14 @@ import type { Steps } from '@/domain/pattern';
 
 import { checkChartSize } from '../chartLimits';
 import { PatternFileError } from '../patternFileError';
-import { UNKNOWN_NAME } from '../xml/nameTable';
-import { TagRunReader } from '../xml/tagRuns';
-import { XmlScanner } from '../xml/xmlScanner';
-import type { XmlSource } from '../xml/xmlSource';
 import { ATTRIBUTE_NAMES, ELEMENT_NAMES, OxsAttribute, OxsElement, TEXT_ATTRIBUTES } from './oxsNames';
 import type { PaletteTags } from './oxsPalette';
 import { readProperties, type OxsProperties } from './oxsProperties';
 import { MAX_PALETTE_ENTRY_COUNT, StitchCollector } from './stitchCollector';
+import { UNKNOWN_NAME } from '../xml/nameTable';
+import { TagRunReader } from '../xml/tagRuns';
+import { XmlScanner } from '../xml/xmlScanner';
+import type { XmlSource } from '../xml/xmlSource';
 
 const CHUNK_BYTES = 32_768;
 const MAX_BLEND_PART_COUNT = 16;

@@ -2,13 +2,13 @@ import { StitchList, StitchShape } from '@/domain/pattern';
 
 import type { OmissionReason } from '../importedPattern';
 import { PatternFileError } from '../patternFileError';
-import type { TagRun } from '../xml/tagRuns';
-import type { ElementAttributes, XmlScanner } from '../xml/xmlScanner';
-import { parseDecimal } from '../xml/xmlText';
 import { getObjectGeometry } from './objectShapes';
 import { JoinKind, OxsAttribute, OxsElement } from './oxsNames';
 import { CLOTH_INDEX } from './oxsPalette';
 import { createTagParser } from './parseTags';
+import type { TagRun } from '../xml/tagRuns';
+import type { ElementAttributes, XmlScanner } from '../xml/xmlScanner';
+import { parseDecimal } from '../xml/xmlText';
 
 /** Bounds the memory that a palette can take. Real files have a few hundred entries. */
 export const MAX_PALETTE_ENTRY_COUNT = 20_000;

@@ -14,10 +14,10 @@ import {
 
 import { concatenateBytes } from '../concatenateBytes';
 import { runInSlices, type TaskOptions } from '../runInSlices';
-import { escapeXml } from '../xml/xmlText';
 import { formatStitch, getStitchSection, STITCH_SECTIONS, type StitchSection } from './formatStitch';
 import { findLossIndices } from './listOxsLosses';
 import { KEEP_ATTRIBUTE } from './oxsNames';
+import { escapeXml } from '../xml/xmlText';
 
 const BATCH_SIZE = 1024;
 const SECTION_BY_SHAPE = STITCH_TYPE_BY_SHAPE.map((_, shape) => getStitchSection(shape));

@@ -7,7 +7,10 @@ const MAX_WINDOW_BYTES = 65_536;
 /** A shorter run costs more than scanning its elements one by one. */
 const MIN_USEFUL_ROW_COUNT = 4;
 const MAX_SKIPPED_ELEMENT_COUNT = 256;
+/** A replacement refers to its groups by one digit. */
 const MAX_COLUMN_COUNT = 9;
+/** Bounds the size of the derived regular expression. */
+const MAX_ELEMENT_LENGTH = 512;
 
 const WHITESPACE = '[ \\t\\r\\n]*';
 const JSON_NUMBER = '((?:[1-9]\\d{0,8}|0)(?:\\.\\d+)?)';
@@ -109,7 +112,7 @@ export class TagRunReader {
 
   /** Returns the layout of the element that starts `text`, unless it has children or values that need decoding. */
   private createLayout(text: string): Layout | undefined {
-    const element = CHILDLESS_ELEMENT.exec(text);
+    const element = CHILDLESS_ELEMENT.exec(text.slice(0, MAX_ELEMENT_LENGTH));
     if (!element) return undefined;
     const [, name, attributes, ending] = element;
     const columns: Layout['columns'] = [];

@@ -4,13 +4,15 @@ import { checkChartSize, checkHasStitches, checkStitchCount } from '../chartLimi
 import type { PatternContent } from '../importedPattern';
 import { PatternFileError } from '../patternFileError';
 import { mergePalette } from '../threads';
-import { ByteReader } from './byteReader';
+import { ByteReader, type ByteRecord } from './byteReader';
 import { readCellValues, readGridStitches } from './cellGrid';
 import { readModels, readObjects } from './objectRecords';
 import { readPalette } from './xsdPalette';
 
+const SUPPORTED_MAJOR_VERSION = 4;
 const HEADER = {
   bytes: 763,
+  majorVersion: 8,
   width: 741,
   height: 743,
   partialRecordCount: 745,
@@ -26,10 +28,8 @@ function* flagListedIndices({ paletteIndices, listedCount }: StitchList, usedFla
   });
 }
 
-/** Reads a Pattern Maker version 4 file. It has no offset table, so the sections are read in order. */
-export function* readXsd(bytes: Uint8Array): Steps<PatternContent> {
-  const reader = new ByteReader(bytes);
-  const header = reader.readRecord(HEADER.bytes);
+/** The file has no offset table, so the sections are read in order. */
+function* readSections(reader: ByteReader, header: ByteRecord): Steps<PatternContent> {
   const width = header.getUint16(HEADER.width);
   const height = header.getUint16(HEADER.height);
   if (width === 0 || height === 0) throw new PatternFileError('corrupt', `width=${width}, height=${height}`);
@@ -65,4 +65,18 @@ export function* readXsd(bytes: Uint8Array): Steps<PatternContent> {
     ...(yield* scaleProgress(assembly, 0.6, 1)),
     omissions: objects.emptyCount > 0 ? [{ reason: 'invalid-coordinate', count: objects.emptyCount }] : [],
   };
+}
+
+/** Reads a Pattern Maker file. One from another version is accepted when it has the layout of version 4. */
+export function* readXsd(bytes: Uint8Array): Steps<PatternContent> {
+  const reader = new ByteReader(bytes);
+  const header = reader.readRecord(HEADER.bytes);
+  try {
+    return yield* readSections(reader, header);
+  } catch (error) {
+    const majorVersion = header.getUint16(HEADER.majorVersion);
+    const isLayoutError = error instanceof PatternFileError && ['corrupt', 'cut-short'].includes(error.code);
+    if (!isLayoutError || majorVersion === SUPPORTED_MAJOR_VERSION) throw error;
+    throw new PatternFileError('unsupported-version', `majorVersion=${majorVersion}: ${error.message}`);
+  }
 }
