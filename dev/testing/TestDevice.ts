@@ -12,7 +12,7 @@ import { createTestApi, type TestApi } from './createTestApi';
 import { createTestServices, type TestServices } from './createTestServices';
 import { signInTestAccount } from './signInTestAccount';
 
-const SAMPLE_CHART = buildChart(['aaaaa', 'ababa', 'bbbbb', 'aabbb']);
+const SAMPLE_CHART = buildChart(['aaaaa', 'ababa', 'bbbbb', 'aabbb'], { title: null });
 
 /** What a user would compare between two devices. */
 export interface DeviceContent {

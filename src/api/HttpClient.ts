@@ -51,12 +51,14 @@ export class HttpClient {
 
   /** Sends no token, so `config.url` may name any origin. Resolves to the body, or to null for a 204. */
   async sendPublic<Body>(config: AxiosRequestConfig): Promise<Body> {
-    try {
-      const response = await this.instance.request<Body>(config);
-      return response.status === 204 ? (null as Body) : response.data;
-    } catch (error) {
+    const { status, data } = await this.instance.request<Body>(config).catch((error: unknown) => {
       throw axios.isAxiosError(error) ? toApiError(error) : error;
-    }
+    });
+    if (status === 204) return null as Body;
+    // The server replies with JSON or bytes. Text comes from a captive portal, and confirms nothing.
+    if (typeof data === 'string')
+      throw new ApiError('offline', `The reply from url=${config.url} is not JSON`);
+    return data;
   }
 
   /** Sends `token`, to the server's origin only: `config.url` is always appended to the base URL. */

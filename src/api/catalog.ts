@@ -20,6 +20,7 @@ export interface CatalogApi {
     entry: Pick<CatalogEntry, 'id' | 'fileUrl' | 'fileSize'>,
     options?: DownloadOptions,
   ): Promise<Uint8Array>;
+  downloadThumbnail(thumbUrl: string, options?: RequestOptions): Promise<Uint8Array>;
 }
 
 export function createCatalogApi(client: HttpClient): CatalogApi {
@@ -31,11 +32,18 @@ export function createCatalogApi(client: HttpClient): CatalogApi {
       const buffer = await client.sendPublic<ArrayBuffer>({
         url: fileUrl,
         responseType: 'arraybuffer',
+        // A retry must not receive the same damaged body from an HTTP cache.
+        headers: { 'Cache-Control': 'no-cache' },
         timeout: TRANSFER_TIMEOUT_MS,
         signal,
         onDownloadProgress: ({ loaded }) => onProgress?.(Math.min(loaded / fileSize, 1)),
       });
       return new Uint8Array(buffer);
+    },
+    async downloadThumbnail(url, options) {
+      return new Uint8Array(
+        await client.sendPublic<ArrayBuffer>({ ...options, url, responseType: 'arraybuffer' }),
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '@/api';
 import { getDayTotal } from '@/domain/goals';
 import { deleteRecord } from '@/domain/records';
 import { deleteProject, renameProject, setProjectArchived } from '@/store/projects';
@@ -105,7 +106,7 @@ describe('marks', () => {
     phone.api.connection.intercept = async (operation, send) => {
       if (operation !== 'putRecords') return send();
       sendDelayedUpload = send;
-      throw new Error('timeout');
+      throw new ApiError('timeout', 'The upload is delayed');
     };
     await phone.mark(project.id, [2]);
     await phone.sync();
@@ -207,6 +208,16 @@ describe('deletions', () => {
     await (first === 'deletion' ? syncInOrder(phone, tablet, phone) : syncInOrder(tablet, phone, tablet));
     expect((await phone.readContent()).doneStitches).toEqual({ [project.id]: [0, 1, 2] });
     expect(await tablet.readContent()).toEqual(await phone.readContent());
+  });
+
+  test('a project that survives its deletion has the marks made before the deletion', async () => {
+    const { phone, tablet, project } = await shareProject();
+    await phone.mark(project.id, [2]);
+    await phone.sync();
+    await phone.dispatch(deleteProject(project.id));
+    await tablet.mark(project.id, [3]);
+    await syncInOrder(phone, tablet);
+    expect(await tablet.listDoneStitches(project.id)).toEqual([0, 1, 2, 3]);
   });
 });
 

@@ -2,9 +2,11 @@ import type { BackupRecords } from '@/api';
 import type { RecordChange } from '@/domain/records';
 
 import type { BackupContext } from '../context';
+import { isProjectChanged } from '../device/captureSnapshot';
 import { flushWrites } from '../device/deviceFiles';
 import { deleteFilesOf, prepareMerge } from '../device/mergeIntoDevice';
 import { createEmptySnapshot, isDescendant, parseSnapshot, type Snapshot } from '../formats/snapshot';
+import type { SnapshotFile } from './SyncJournal';
 
 /** Without a readable base, the result is empty, and a merge against it keeps everything from both sides. */
 export async function readBase({ journal }: BackupContext): Promise<Snapshot> {
@@ -30,24 +32,52 @@ export async function finishInterruptedMerge(context: BackupContext): Promise<vo
   return commitIncoming(context, await prepareMerge(context, await readBase(context), incoming));
 }
 
-/** Merges the server's latest revision into the device, and makes it the base. */
-export async function mergeRevision(context: BackupContext, reply: BackupRecords): Promise<void> {
-  const { journal, services } = context;
-  const remote = reply.snapshot ? parseSnapshot(reply.snapshot) : createEmptySnapshot();
-
-  // If the reply to an upload was lost, that upload is the common ancestor, and not the base before it.
+/** Finds the last state that the device and `remote` have in common. It is empty if the server has lost revisions. */
+async function findAncestor(
+  { journal }: BackupContext,
+  remote: Snapshot,
+): Promise<{ file: SnapshotFile | null; snapshot: Snapshot }> {
+  // If the reply to an upload was lost, that upload is the ancestor, and not the base before it.
   const uploadIds = new Set(Object.values(remote.uploads).map((upload) => upload.id));
-  let baseFile = journal.state.outgoing.find((file) => uploadIds.has(file.id)) ?? journal.state.base;
-  let base = await journal.readSnapshot(baseFile);
-  if (!base || !isDescendant(remote, base)) {
-    baseFile = null;
-    base = createEmptySnapshot();
-  }
+  const file = journal.state.outgoing.find(({ id }) => uploadIds.has(id)) ?? journal.state.base;
+  const snapshot = await journal.readSnapshot(file);
+  return snapshot && isDescendant(remote, snapshot)
+    ? { file, snapshot }
+    : { file: null, snapshot: createEmptySnapshot() };
+}
 
-  const applyMerge = await prepareMerge(context, base, remote);
-  const incoming = await journal.writeSnapshot(services.crypto.createUuid(), reply.revision, remote);
-  await journal.update({ base: baseFile, incoming, outgoing: [], syncedRecordCount: null });
+async function mergeRevision(context: BackupContext, revision: number, remote: Snapshot): Promise<void> {
+  const { journal, services } = context;
+  const ancestor = await findAncestor(context, remote);
+  const applyMerge = await prepareMerge(context, ancestor.snapshot, remote);
+  const incoming = await journal.writeSnapshot(services.crypto.createUuid(), revision, remote);
+  await journal.update({ base: ancestor.file, incoming, outgoing: [], syncedRecordCount: null });
   await commitIncoming(context, applyMerge);
+}
+
+/** Merges the server's latest revision into the device, and makes it the base. */
+export async function pullRevision(
+  context: BackupContext,
+  latest: BackupRecords,
+  signal: AbortSignal,
+): Promise<void> {
+  const { api, local } = context;
+  const remote = latest.snapshot ? parseSnapshot(latest.snapshot) : createEmptySnapshot();
+  const { file, snapshot: base } = await findAncestor(context, remote);
+  const overrulesDeletion = Object.values(local.getRecords().projects).some(
+    (project) =>
+      base.masks[project.id] && !remote.masks[project.id] && isProjectChanged(context, base, project),
+  );
+
+  // A project that survives its deletion must also get the marks that other devices made before the deletion.
+  if (file && overrulesDeletion) {
+    const revisions = (await api.backup.listRevisions()).map(({ revision }) => revision).reverse();
+    for (const revision of revisions.filter((number) => number > file.revision && number < latest.revision)) {
+      const reply = await api.backup.getRecords({ revision }, { signal });
+      await mergeRevision(context, revision, parseSnapshot(reply?.snapshot));
+    }
+  }
+  await mergeRevision(context, latest.revision, remote);
 }
 
 /** Brings back from the base what the device has lost: records other than projects, and the masks of queued projects. */

@@ -5,7 +5,7 @@ import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY } from '@/storage';
 
 import type { BackupContext, Progress } from '../context';
 import { captureSnapshot } from '../device/captureSnapshot';
-import { finishInterruptedMerge, healFromBase, mergeRevision, readBase } from './pullRevision';
+import { finishInterruptedMerge, healFromBase, pullRevision, readBase } from './pullRevision';
 import { pushPatternFiles, pushSnapshot, type FileProblem } from './pushSnapshot';
 import { restoreProjects } from './restoreProjects';
 
@@ -51,7 +51,7 @@ async function pullChanges(context: BackupContext, signal: AbortSignal): Promise
     return false;
   if (!reply && !(await journal.readSnapshot(journal.state.base)))
     reply = await api.backup.getRecords({}, { signal });
-  await (reply ? mergeRevision(context, reply) : healFromBase(context));
+  await (reply ? pullRevision(context, reply, signal) : healFromBase(context));
   return true;
 }
 
