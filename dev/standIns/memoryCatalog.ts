@@ -1,52 +1,65 @@
 import {
   ApiError,
   type CatalogCollection,
+  type CatalogEntry,
   type CatalogEntryDetail,
   type CatalogPage,
   type CatalogQuery,
 } from '@/api';
-import { normalizeSearchText } from '@/domain/text';
+import { filterEntries } from '@/domain/catalog';
+
+interface CatalogItem {
+  entry: CatalogEntryDetail;
+  bytes: Uint8Array;
+}
 
 /** The catalog of `MemoryServer`. It starts empty. */
 export class MemoryCatalog {
-  pageSize = 20;
-  private readonly items = new Map<string, { entry: CatalogEntryDetail; bytes: Uint8Array }>();
+  pageSize = 24;
+  private readonly items = new Map<string, CatalogItem>();
 
   addEntry(entry: CatalogEntryDetail, bytes: Uint8Array): void {
     this.items.set(entry.id, { entry, bytes });
   }
 
+  withdrawEntry(id: string): void {
+    this.items.delete(id);
+  }
+
   listEntries({ collection, format, page = 1, q = '' }: CatalogQuery): CatalogPage {
-    const words = normalizeSearchText(q).split(' ');
-    const matches = [...this.items.values()]
-      .map(({ entry: { threads, ...entry } }) => entry)
-      .filter((entry) => !collection || entry.collection.id === collection)
-      .filter((entry) => !format || entry.format === format)
-      .filter(({ title, tags }) => {
-        const text = normalizeSearchText([title, ...tags].join(' '));
-        return words.every((word) => text.includes(word));
-      });
-    const end = page * this.pageSize;
+    const matches = filterEntries(this.listAllEntries(), { searchText: q, collectionId: collection, format });
+    const start = (page - 1) * this.pageSize;
+    const end = start + this.pageSize;
+    if (page > 1 && start >= matches.length) throw new ApiError('not_found', `No catalog page=${page}`);
     return {
       count: matches.length,
       next: end < matches.length ? `/catalog?page=${page + 1}` : null,
       previous: page > 1 ? `/catalog?page=${page - 1}` : null,
-      results: matches.slice(end - this.pageSize, end),
+      results: matches.slice(start, end),
     };
   }
 
   listCollections(): CatalogCollection[] {
     const collections = new Map<string, CatalogCollection>();
-    for (const { entry } of this.items.values()) {
-      const entryCount = (collections.get(entry.collection.id)?.entryCount ?? 0) + 1;
-      collections.set(entry.collection.id, { ...entry.collection, description: '', entryCount });
+    for (const { collection } of this.listAllEntries()) {
+      const entryCount = (collections.get(collection.id)?.entryCount ?? 0) + 1;
+      collections.set(collection.id, { ...collection, description: '', entryCount });
     }
     return [...collections.values()];
   }
 
-  getItem(id: string): { entry: CatalogEntryDetail; bytes: Uint8Array } {
+  getItem(id: string): CatalogItem {
     const item = this.items.get(id);
     if (!item) throw new ApiError('not_found', `No catalog entry with id=${id}`);
     return item;
+  }
+
+  /** The content is the URL itself, not an image. */
+  getThumbnail(thumbUrl: string): Uint8Array {
+    return new TextEncoder().encode(thumbUrl);
+  }
+
+  private listAllEntries(): CatalogEntry[] {
+    return [...this.items.values()].map(({ entry: { threads, ...entry } }) => entry);
   }
 }

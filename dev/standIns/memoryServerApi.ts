@@ -119,6 +119,8 @@ export function createMemoryServerApi(server: MemoryServer): MemoryServerApi {
         options?.onProgress?.(1);
         return bytes;
       },
+      downloadThumbnail: (thumbUrl, options) =>
+        sendPublic('downloadThumbnail', () => server.catalog.getThumbnail(thumbUrl), options),
     },
     events: {
       connect(listeners) {

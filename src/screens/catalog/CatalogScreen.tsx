@@ -1,3 +1,99 @@
-export function CatalogScreen(): null {
-  return null;
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SearchField, Text } from '@/components/common';
+import { Screen, ScreenHeader, useColumnCount } from '@/components/layout';
+import { SPACING } from '@/constants/theme';
+import {
+  buildCarouselRows,
+  buildGridRows,
+  buildHomeRows,
+  isFilterEmpty,
+  type CatalogFormat,
+} from '@/domain/catalog';
+import { formatQuantity } from '@/domain/text';
+
+import { NoEntries, NoMatches } from './CatalogStates';
+import { EntryListView } from './EntryListView';
+import { FilterChips } from './FilterChips';
+import { useEntryList } from './queries/useEntryList';
+import { useCachedSnapshot, useSnapshotRefresh } from './queries/useSnapshot';
+import { useSearchText } from './useSearchText';
+
+export function CatalogScreen() {
+  const columnCount = useColumnCount();
+  const [typedText, setTypedText] = useState('');
+  const [collectionId, setCollectionId] = useState<string>();
+  const [format, setFormat] = useState<CatalogFormat>();
+  const searchText = useSearchText(typedText);
+  const filter = useMemo(() => ({ searchText, collectionId, format }), [collectionId, format, searchText]);
+  const isHome = isFilterEmpty(filter);
+
+  const list = useEntryList(filter);
+  const { data: snapshot } = useCachedSnapshot();
+  useSnapshotRefresh();
+
+  const carouselRows = useMemo(() => (snapshot ? buildCarouselRows(snapshot) : []), [snapshot]);
+  const rows = useMemo(
+    () =>
+      isHome
+        ? buildHomeRows(list.entries, carouselRows, columnCount)
+        : buildGridRows(list.entries, columnCount),
+    [carouselRows, columnCount, isHome, list.entries],
+  );
+
+  function clearFilter(): void {
+    setTypedText('');
+    setCollectionId(undefined);
+    setFormat(undefined);
+  }
+
+  return (
+    <Screen
+      isWide
+      header={
+        <ScreenHeader title="Free patterns" subtitle="Original charts, ready to stitch">
+          <SearchField
+            value={typedText}
+            onChangeText={setTypedText}
+            placeholder="Search birds, folk, flowers…"
+            accessibilityLabel="Search free patterns"
+          />
+        </ScreenHeader>
+      }
+    >
+      <EntryListView
+        list={list}
+        rows={rows}
+        filter={filter}
+        header={
+          <>
+            <FilterChips
+              collections={snapshot?.collections ?? []}
+              collectionId={collectionId}
+              format={format}
+              onCollectionChange={setCollectionId}
+              onFormatChange={setFormat}
+            />
+            {!isHome && list.totalCount > 0 && (
+              <Text variant="section" accessibilityRole="header" aria-live="polite" style={styles.count}>
+                {formatQuantity(list.totalCount, 'pattern')}
+              </Text>
+            )}
+          </>
+        }
+        emptyState={
+          isHome ? (
+            <NoEntries />
+          ) : (
+            <NoMatches searchText={searchText} isCacheOnly={list.failure !== null} onShowAll={clearFilter} />
+          )
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingTop: SPACING.xs + SPACING.xxs, paddingBottom: SPACING.sm },
+});

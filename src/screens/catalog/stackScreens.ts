@@ -1,1 +1,4 @@
-export const catalogStackScreens = {};
+import { CollectionScreen } from './CollectionScreen';
+import { DetailScreen } from './detail/DetailScreen';
+
+export const catalogStackScreens = { CatalogCollection: CollectionScreen, CatalogDetail: DetailScreen };

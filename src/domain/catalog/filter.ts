@@ -1,0 +1,50 @@
+import { normalizeSearchText } from '../text';
+import type { CatalogEntry, CatalogFormat } from './schemas';
+
+/** The server rejects a longer `q`. In code points. */
+const MAX_SEARCH_LENGTH = 200;
+
+export interface CatalogFilter {
+  /** A result of `toSearchText`. */
+  searchText: string;
+  collectionId?: string;
+  format?: CatalogFormat;
+}
+
+/** An English plural ending after at least three letters: `popp|ies`, `fox|es`, `bird|s`. */
+const PLURAL_SUFFIX = /^(.{3,}?)(ies|(?<=x|ch|sh)es|(?<!s)s)$/i;
+
+/** Removes plural endings. Words match as substrings, so the remainder finds both the singular and the plural. */
+export function toSearchText(typedText: string): string {
+  const words = typedText.trim().split(/\s+/);
+  const text = words.map((word) => word.replace(PLURAL_SUFFIX, '$1')).join(' ');
+  return Array.from(text).slice(0, MAX_SEARCH_LENGTH).join('');
+}
+
+export function isFilterEmpty({ searchText, collectionId, format }: CatalogFilter): boolean {
+  return !searchText && !collectionId && !format;
+}
+
+/** Applies the server's rule: every word of `searchText` occurs in the title or the tags. */
+export function filterEntries(
+  entries: readonly CatalogEntry[],
+  { searchText, collectionId, format }: CatalogFilter,
+): CatalogEntry[] {
+  const words = normalizeSearchText(searchText).split(' ');
+  const containsWords = ({ title, tags }: CatalogEntry): boolean => {
+    const text = normalizeSearchText([title, ...tags].join(' '));
+    return words.every((word) => text.includes(word));
+  };
+  return entries.filter(
+    (entry) =>
+      (!collectionId || entry.collection.id === collectionId) &&
+      (!format || entry.format === format) &&
+      (!searchText || containsWords(entry)),
+  );
+}
+
+/** Keeps the first entry with each id. Pages overlap if the catalog changes between two requests. */
+export function deduplicateEntries(entries: readonly CatalogEntry[]): CatalogEntry[] {
+  const seenIds = new Set<string>();
+  return entries.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}

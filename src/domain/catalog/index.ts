@@ -1,0 +1,5 @@
+export * from './catalogRows';
+export * from './catalogText';
+export * from './filter';
+export * from './schemas';
+export * from './sizeLimit';

@@ -1,0 +1,74 @@
+import { Banner, Button, EmptyState } from '@/components/common';
+
+import type { CatalogFailure } from './queries/useRecovery';
+
+interface FailureProps {
+  failure: CatalogFailure;
+  onRetry: () => void;
+}
+
+/** Shown above cached content. */
+export function FailureBanner({ failure, onRetry }: FailureProps) {
+  if (failure === 'offline') {
+    return (
+      <Banner
+        tone="offline"
+        title="You’re offline"
+        message="Showing saved patterns. Downloads need a connection."
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="warning"
+      message="Couldn’t get the latest patterns."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+/** Replaces the content when nothing is cached. */
+export function FailureState({ failure, isRetrying, onRetry }: FailureProps & { isRetrying: boolean }) {
+  const isOffline = failure === 'offline';
+  return (
+    <EmptyState
+      motif={isOffline ? 'cloud' : 'bobbin'}
+      title={isOffline ? 'Connect to see free patterns' : 'The patterns didn’t load'}
+      message={
+        isOffline
+          ? 'They’ll appear as soon as you’re online, and after that you can browse them anywhere.'
+          : 'Something went wrong on our side. Your own projects aren’t affected.'
+      }
+    >
+      <Button label="Try again" icon="refresh" variant="secondary" isLoading={isRetrying} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+interface NoMatchesProps {
+  searchText: string;
+  isCacheOnly: boolean;
+  onShowAll: () => void;
+}
+
+export function NoMatches({ searchText, isCacheOnly, onShowAll }: NoMatchesProps) {
+  const advice = searchText
+    ? 'Try another word, such as bird, rose or star.'
+    : 'Try another collection or format.';
+  return (
+    <EmptyState
+      isCompact
+      motif="magnifier"
+      title="No patterns found"
+      message={isCacheOnly ? `Only saved patterns were searched. ${advice}` : advice}
+    >
+      <Button label="Show all patterns" variant="secondary" onPress={onShowAll} />
+    </EmptyState>
+  );
+}
+
+export function NoEntries() {
+  return (
+    <EmptyState motif="tulips" title="No patterns here yet" message="Pull down to check for new ones." />
+  );
+}

@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef, useState } from 'react';
+
+import type { CatalogEntry } from '@/domain/catalog';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useImportPattern } from '@/hooks/useImportPattern';
+import { downloadEntryFile, DownloadMismatchError } from '@/store/catalog';
+import { useAppDispatch } from '@/store/hooks';
+
+import { catalogKeys } from './queryKeys';
+import { classifyFailure, type CatalogFailure } from './useRecovery';
+
+export type DownloadFailure = CatalogFailure | 'mismatch';
+
+interface EntryDownload {
+  /** The downloaded fraction, or null while no download runs. */
+  fraction: number | null;
+  failure: DownloadFailure | null;
+  start(): void;
+  cancel(): void;
+}
+
+/** Downloads the file of `entry` and starts its import. Leaving the screen cancels the download. */
+export function useEntryDownload(entry: CatalogEntry): EntryDownload {
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
+  const haptics = useHaptics();
+  const { importFile } = useImportPattern();
+  const controllerRef = useRef<AbortController | null>(null);
+  const [fraction, setFraction] = useState(0);
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: (signal: AbortSignal) =>
+      dispatch(downloadEntryFile(entry, { signal, onProgress: setFraction })),
+  });
+
+  // `reset` also detaches the callbacks that `mutate` received.
+  const cancel = useCallback(() => {
+    controllerRef.current?.abort();
+    reset();
+  }, [reset]);
+  useFocusEffect(useCallback(() => cancel, [cancel]));
+
+  function start(): void {
+    cancel();
+    controllerRef.current = new AbortController();
+    setFraction(0);
+    mutate(controllerRef.current.signal, {
+      onSuccess: (file) => importFile(file, { sourceCatalogId: entry.id }),
+      onError() {
+        haptics.playError();
+        // The operator may have replaced or withdrawn the file since `entry` was fetched.
+        void queryClient.invalidateQueries({ queryKey: catalogKeys.getDetail(entry.id) });
+      },
+    });
+  }
+
+  const failure = error instanceof DownloadMismatchError ? 'mismatch' : error && classifyFailure(error);
+  return { fraction: isPending ? fraction : null, failure, start, cancel };
+}

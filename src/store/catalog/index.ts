@@ -1,0 +1,4 @@
+export * from './cache';
+export * from './download';
+export * from './selectors';
+export * from './thumbnails';
