@@ -23,6 +23,7 @@ const RESPELLINGS: Record<string, (tag: string) => string> = {
   'character references': (tag) =>
     tag.replace(/="(\w)/g, (_, first) => `="&#x${first.charCodeAt(0).toString(16)};`),
   'padded numbers': (tag) => tag.replace(/ (x|y|palindex)="(\d+)"/g, ' $1=" 0$2,0 "'),
+  'decimal commas': (tag) => tag.replaceAll('.5"', ',5"'),
   'decimal integers': (tag) => tag.replace(/ (x|y|palindex|index)="(\d+)"/g, ' $1="$2.0"'),
   'unknown attributes': (tag) => tag.replace('/>', ` note="a /> 'b'" __proto__='"' größe="1"/>`),
   comments: (tag) => `${tag}<!-- it's > <stitch x="0" y="0" palindex="1"/> -->`,

@@ -81,7 +81,10 @@ export class TagRunReader {
       this.remainingSkipCount--;
       return undefined;
     }
-    const text = this.source.decode(scanner.tagStart, scanner.tagStart + this.windowBytes);
+    // Some programs write decimal commas, which JSON cannot read.
+    const text = this.source
+      .decode(scanner.tagStart, scanner.tagStart + this.windowBytes)
+      .replaceAll(',', '.');
     const layout = this.createLayout(text);
     // Each match ends before a `<`, so the first `<` starts the text that was not replaced.
     const replaced = layout ? text.replace(layout.pattern, layout.replacement) : text;
