@@ -1,0 +1,153 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, EmptyState, Skeleton, Text } from '@/components/common';
+import { SPACING } from '@/constants/theme';
+import type { Project } from '@/domain/records';
+import {
+  describeBuyCount,
+  describeIdentity,
+  describeShortage,
+  searchEntries,
+  SHORTAGE_TITLES,
+  type Shortage,
+} from '@/domain/supplies';
+import { useOwnership } from '@/hooks/useOwnership';
+
+import { ShoppingSummary } from './ShoppingSummary';
+import type { ProjectNeeds } from './useProjectNeeds';
+import { useRecordPurchases } from './useRecordPurchases';
+import { Bobbin } from '../Bobbin';
+import { NoResults, SupplyList } from '../SupplyList';
+import { CardSlice, SupplyRow, type RowPosition } from '../SupplyRow';
+import { BeadSwatch } from '../Swatches';
+
+const SKELETON_WIDTHS = ['55%', '40%', '60%', '45%'] as const;
+
+interface NeededListProps {
+  project: Project;
+  needs: ProjectNeeds;
+  filters: ReactNode;
+  query: string;
+  onClearQuery: () => void;
+}
+
+export function NeededList({ project, needs, filters, query, onClearQuery }: NeededListProps) {
+  const { shortages, stitchesPerInch } = needs;
+  const matches = useMemo(() => {
+    const requirements = shortages?.map(({ requirement }) => requirement) ?? [];
+    const matchingRequirements = new Set(searchEntries(requirements, query));
+    return shortages?.filter(({ requirement }) => matchingRequirements.has(requirement)) ?? [];
+  }, [query, shortages]);
+  const hasShortages = shortages !== undefined && shortages.length > 0;
+
+  return (
+    <SupplyList
+      query={query}
+      data={matches}
+      keyExtractor={({ requirement }) => requirement.id}
+      renderItem={({ item, index }) => (
+        <ShortageRow
+          shortage={item}
+          isFirst={matches[index - 1]?.kind !== item.kind}
+          isLast={matches[index + 1]?.kind !== item.kind}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {filters}
+          {hasShortages && query.trim() === '' && (
+            <ShoppingSummary
+              projectName={project.name}
+              shortages={shortages}
+              stitchesPerInch={stitchesPerInch}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        hasShortages ? (
+          <NoResults title="Not on this list" query={query} onClear={onClearQuery} />
+        ) : (
+          <NeedsStatus project={project} needs={needs} />
+        )
+      }
+    />
+  );
+}
+
+function ShortageRow({ shortage, ...position }: RowPosition & { shortage: Shortage }) {
+  const { openItem } = useOwnership();
+  const recordPurchases = useRecordPurchases();
+  const { item, isBead } = shortage.requirement;
+  const title = describeIdentity(item);
+  const purchaseText = `${isBead ? '1 pack' : describeBuyCount(shortage)} of ${title}`;
+  return (
+    <View>
+      {position.isFirst && (
+        <Text variant="overline" tone="muted" accessibilityRole="header" style={styles.sectionTitle}>
+          {SHORTAGE_TITLES[shortage.kind]}
+        </Text>
+      )}
+      <CardSlice {...position}>
+        <SupplyRow
+          picture={
+            isBead ? <BeadSwatch colorName={item.name} rgb={item.rgb} size={32} /> : <Bobbin rgb={item.rgb} />
+          }
+          title={title}
+          subtitle={item.name}
+          note={describeShortage(shortage)}
+          onPress={() => openItem({ ...item, rgb: item.rgb ?? undefined, isBead, blendParts: [] })}
+          trailing={
+            <Button
+              isSmall
+              variant="secondary"
+              label="Bought"
+              accessibilityLabel={`Bought ${purchaseText}`}
+              onPress={() => void recordPurchases([shortage], `${purchaseText} added`)}
+            />
+          }
+        />
+      </CardSlice>
+    </View>
+  );
+}
+
+function NeedsStatus({ project, needs }: Pick<NeededListProps, 'project' | 'needs'>) {
+  if (needs.shortages) {
+    const isFinished = project.doneCount === project.totalCount;
+    const message = isFinished
+      ? `Every stitch of ${project.name} is done.`
+      : `You have everything for the rest of ${project.name}.`;
+    return <EmptyState isCompact motif="heart" title="Nothing to buy" message={message} />;
+  }
+  if (needs.hasFailed) {
+    return (
+      <EmptyState
+        isCompact
+        icon="alert-circle-outline"
+        title="This chart could not be read"
+        message="Your supplies are safe. If it happens again, open the project to see what can be done."
+      >
+        <Button label="Try again" variant="secondary" onPress={needs.retry} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Card accessibilityLabel="Working out what you need" style={styles.skeletonCard}>
+      {SKELETON_WIDTHS.map((width) => (
+        <View key={width} style={styles.skeletonRow}>
+          <Skeleton width={32} height={40} radius={6} />
+          <Skeleton width={width} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs },
+  sectionTitle: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
+  skeletonCard: { gap: SPACING.xl, marginTop: SPACING.xs },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+});

@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/common';
+import { SPACING } from '@/constants/theme';
+import { findCurrentProject } from '@/domain/projects';
+import { joinDetails } from '@/domain/supplies';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { selectReadOnlyProjectIds } from '@/store/entitlement';
+import { selectSortedProjects } from '@/store/projects';
+
+import { NeededList } from './NeededList';
+import { ProjectChooser } from './ProjectChooser';
+import { useProjectNeeds } from './useProjectNeeds';
+import { OrganizerList } from '../organizers/OrganizerList';
+
+const MAX_CHIP_NAME_LENGTH = 20;
+
+/** A chip would otherwise truncate its end, where the count is. */
+function shortenName(name: string): string {
+  const characters = Array.from(name);
+  if (characters.length <= MAX_CHIP_NAME_LENGTH) return name;
+  return `${characters
+    .slice(0, MAX_CHIP_NAME_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+interface ThreadsViewProps {
+  neededForProjectId: string | undefined;
+  onFilterChange: (neededForProjectId: string | undefined) => void;
+  query: string;
+  onClearQuery: () => void;
+}
+
+/** The thread organizer, or what one project needs. */
+export function ThreadsView({ neededForProjectId, onFilterChange, ...searchProps }: ThreadsViewProps) {
+  const projects = useFocusedSelector(selectSortedProjects);
+  const readOnlyIds = useFocusedSelector(selectReadOnlyProjectIds);
+  const [isChooserOpen, setIsChooserOpen] = useState(false);
+  const [lastProjectId, setLastProjectId] = useState(neededForProjectId);
+  if (neededForProjectId && neededForProjectId !== lastProjectId) setLastProjectId(neededForProjectId);
+
+  const project = useMemo(
+    () =>
+      projects.find(({ id }) => id === lastProjectId) ??
+      findCurrentProject(projects, readOnlyIds) ??
+      projects.at(0),
+    [lastProjectId, projects, readOnlyIds],
+  );
+  const needs = useProjectNeeds(project);
+  const isFiltered = project !== undefined && project.id === neededForProjectId;
+
+  const filters = project && (
+    <ChipRow style={styles.filters}>
+      <Chip label="All" isSelected={!isFiltered} onPress={() => onFilterChange(undefined)} />
+      <Chip
+        label={joinDetails([`Needed for ${shortenName(project.name)}`, needs.shortages?.length.toString()])}
+        isSelected={isFiltered}
+        onPress={() => onFilterChange(project.id)}
+      />
+      {projects.length > 1 && (
+        <Chip label="Another project" icon="swap-horizontal" onPress={() => setIsChooserOpen(true)} />
+      )}
+    </ChipRow>
+  );
+
+  return (
+    <>
+      {isFiltered ? (
+        <NeededList project={project} needs={needs} filters={filters} {...searchProps} />
+      ) : (
+        <OrganizerList collection="threads" filters={filters} {...searchProps} />
+      )}
+      <ProjectChooser
+        isOpen={isChooserOpen}
+        projects={projects}
+        selectedId={neededForProjectId}
+        onClose={() => setIsChooserOpen(false)}
+        onSelect={(projectId) => {
+          setIsChooserOpen(false);
+          onFilterChange(projectId);
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { marginBottom: SPACING.xs } });
