@@ -102,7 +102,6 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
 };
 
 export default config;

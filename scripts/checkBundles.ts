@@ -1,12 +1,15 @@
 /** Exports the iOS and Android bundles from `index.ts`, and fails if either contains development code. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './commands';
 
 const PLATFORMS = ['ios', 'android'];
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+
+/** Holds Metro's cache too, so that the placeholder API address cannot reach a release bundle. */
+const WORK_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache/bundle-check');
+const OUTPUT_DIRECTORY = path.join(WORK_DIRECTORY, 'dist');
 
 /** Source maps name each module by its path from the repository root. */
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e|bench|scripts)\//;
@@ -27,10 +30,23 @@ const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ?
 const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 execFileSync(
   process.execPath,
-  [EXPO_CLI_PATH, 'export', '--source-maps', ...platformFlags, ...bytecodeFlags],
+  [
+    EXPO_CLI_PATH,
+    'export',
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+    ...platformFlags,
+    ...bytecodeFlags,
+  ],
   {
     cwd: ROOT_DIRECTORY,
-    env: { EXPO_PUBLIC_API_URL: 'https://api.crosslet.example', ...process.env, ...EXPO_ENVIRONMENT },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: 'https://api.crosslet.example',
+      TMPDIR: WORK_DIRECTORY,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   },
 );

@@ -79,10 +79,16 @@ export class Phone {
     await this.page.context().setOffline(!isOnline);
   }
 
-  /** Lets transitions finish, then saves a PNG at `path`. */
+  /** Lets transitions finish and images load, then saves a PNG at `path`. */
   async saveScreenshot(path: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
-    await this.page.screenshot({ path });
+    await this.page.evaluate(async () => {
+      // A lazy image outside the viewport never loads.
+      const eagerImages = [...document.images].filter((image) => image.loading !== 'lazy');
+      await Promise.allSettled(eagerImages.map((image) => image.decode()));
+      await new Promise(requestAnimationFrame);
+    });
+    await this.page.screenshot({ path, animations: 'disabled' });
   }
 
   private takeLaunchOptions(): LaunchOptions {
