@@ -308,6 +308,15 @@ paths:
           pattern: ^[-a-zA-Z0-9_]+$
         description: A collection's id.
       - in: query
+        name: difficulty
+        schema:
+          enum:
+          - beginner
+          - intermediate
+          - advanced
+          type: string
+          minLength: 1
+      - in: query
         name: format
         schema:
           enum:
@@ -325,8 +334,7 @@ paths:
         schema:
           type: string
           maxLength: 200
-        description: Words that must all occur in the title or tags, ignoring case
-          and accents.
+        description: Each word must occur in the title, tags or collection id.
       tags:
       - catalog
       responses:

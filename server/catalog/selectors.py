@@ -3,15 +3,19 @@ from django.db.models import Count, Q, QuerySet
 from catalog.models import CatalogEntry, Collection, normalize_search_text
 
 
-def find_entries(*, q: str = "", format: str = "", collection: str = "") -> QuerySet[CatalogEntry]:
+def find_entries(
+    *, q: str = "", format: str = "", collection: str = "", difficulty: str = ""
+) -> QuerySet[CatalogEntry]:
     """Return the published entries that match each given filter and every word of q."""
     entries = CatalogEntry.objects.filter(is_published=True).select_related("collection")
     if format:
         entries = entries.filter(format=format)
     if collection:
         entries = entries.filter(collection__slug=collection)
+    if difficulty:
+        entries = entries.filter(difficulty=difficulty)
     for word in normalize_search_text(q).split():
-        entries = entries.filter(search_text__contains=word)
+        entries = entries.filter(Q(search_text__contains=word) | Q(collection__slug__contains=word))
     return entries
 
 

@@ -8,11 +8,12 @@ from catalog.models import CatalogEntry, CatalogThread, Difficulty, PatternForma
 
 class CatalogQuerySerializer(serializers.Serializer[Any]):
     format = serializers.ChoiceField(PatternFormat.choices, required=False)
+    difficulty = serializers.ChoiceField(Difficulty.choices, required=False)
     q = serializers.CharField(
         required=False,
         allow_blank=True,
         max_length=200,
-        help_text="Words that must all occur in the title or tags, ignoring case and accents.",
+        help_text="Each word must occur in the title, tags or collection id.",
     )
     collection = serializers.SlugField(required=False, help_text="A collection's id.")
 

@@ -2,7 +2,7 @@ import hashlib
 
 import pytest
 
-from catalog.models import CatalogEntry, Collection, PatternFormat
+from catalog.models import CatalogEntry, Collection, Difficulty, PatternFormat
 from catalog.services import BlendPartData, ThreadData
 from testing.catalog import BLACK, create_png, save_entry
 from testing.helpers import get_error, read_stream
@@ -106,11 +106,19 @@ def test_search_covers_titles_and_tags_ignoring_case_and_accents(guest, query, e
     assert list_ids(guest, q=query) == expected_ids
 
 
+def test_search_covers_the_collection(guest):
+    save_entry()
+    save_entry("rose", "flowers", title="Rose")
+
+    assert list_ids(guest, q="Flowers") == ["rose"]
+
+
 @pytest.mark.parametrize(
     ("query", "expected_ids"),
     [
         ({"format": "xsd"}, ["rose"]),
         ({"format": "cstx"}, []),
+        ({"difficulty": "advanced"}, ["rose"]),
         ({"collection": "birds"}, ["robin"]),
         ({"collection": "birds", "format": "xsd"}, []),
         ({"collection": "", "format": "", "page": ""}, ["robin", "rose"]),
@@ -118,7 +126,7 @@ def test_search_covers_titles_and_tags_ignoring_case_and_accents(guest, query, e
 )
 def test_filters_combine(guest, query, expected_ids):
     save_entry()
-    save_entry("rose", "flowers", format=PatternFormat.XSD)
+    save_entry("rose", "flowers", format=PatternFormat.XSD, difficulty=Difficulty.ADVANCED)
 
     assert list_ids(guest, **query) == expected_ids
 
