@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import type { Runtime } from '@/runtime';
+import { sessionExpired } from '@/store/account';
 import { readDesignFile, seedDesign } from '@dev/demo/seedDesign';
 
 import { defineScene } from '../support';
@@ -55,6 +56,8 @@ defineScene('projects-first', async ({ phone, page, capture }) => {
   await phone.launch((runtime) => seedDesign(runtime, 'woodland-fox', 0));
   await page.getByTestId('project-thumbnail').waitFor();
   await capture('unstarted');
+  await page.evaluate((action) => crosslet.runtime.store.dispatch(action), sessionExpired());
+  await capture('signed-out');
 });
 
 defineScene('projects-lapsed', async ({ phone, page, capture }) => {

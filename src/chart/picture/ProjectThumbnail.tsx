@@ -38,7 +38,8 @@ export function ProjectThumbnail({ project, style = styles.fill }: ProjectThumbn
   const key = getThumbnailKey(project);
   // A recycled list cell still holds the result for another project.
   const result = lastResult?.projectId === projectId ? lastResult : null;
-  const isCurrent = result?.key === key;
+  // A failure is not current, so it is retried at the next focus: the viewer may have repaired the files.
+  const isCurrent = result?.key === key && result.thumbnail !== null;
 
   useEffect(() => {
     if (!isFocused || isCurrent) return undefined;
@@ -52,7 +53,7 @@ export function ProjectThumbnail({ project, style = styles.fill }: ProjectThumbn
 
   /** An interrupted write leaves a partial file, which is redrawn once. */
   async function handleImageError(): Promise<void> {
-    if (redrawnProjectId === projectId) return setLastResult({ projectId, key, thumbnail: null });
+    if (redrawnProjectId === projectId) return;
     setRedrawnProjectId(projectId);
     await deleteThumbnails(services.files, projectId).catch(() => undefined);
     setLastResult(null);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScrollScreen, StackHeader } from '@/components/layout';
+import { ScrollScreen, StackHeader, useIsCompactHeight } from '@/components/layout';
 import { SIZES, SPACING } from '@/constants/theme';
 
 interface ImportLayoutProps {
@@ -12,12 +12,13 @@ interface ImportLayoutProps {
 }
 
 export function ImportLayout({ fileName, actions, children }: ImportLayoutProps) {
+  const isCompactHeight = useIsCompactHeight();
   return (
     <ScrollScreen
       header={<StackHeader title="Import a pattern" subtitle={fileName} leading="close" />}
-      footer={actions}
+      footer={<View style={[styles.actions, isCompactHeight && styles.inlineActions]}>{actions}</View>}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, !isCompactHeight && styles.narrowContent]}>{children}</View>
     </ScrollScreen>
   );
 }
@@ -28,7 +29,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     width: '100%',
-    maxWidth: SIZES.dialogMaxWidth,
     gap: SPACING.md,
   },
+  narrowContent: { maxWidth: SIZES.dialogMaxWidth },
+  actions: { gap: SPACING.sm },
+  inlineActions: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
 });

@@ -93,6 +93,19 @@ describe('a valid file', () => {
     expect(file.isReleased).toBe(true);
   });
 
+  it('closes the chart that was open when it is opened with the app', async () => {
+    const app = await renderApp({ seed: (runtime) => seedProject(runtime, chart, { name: 'Owl' }) });
+    const file = await createChartFile();
+    await pressButton(app, /^Owl,/);
+    await findViewer();
+    await act(async () => app.services.externalFiles.openWithApp(file));
+    await screen.findByText('Robin');
+
+    await pressButton(app, 'Back');
+
+    expect(await screen.findByText('Two on the go')).toBeOnTheScreen();
+  });
+
   it('imports when it launches the app', async () => {
     const services = createTestServices();
     services.externalFiles.launchFile = await createChartFile();

@@ -1,12 +1,14 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { ProjectThumbnail } from '@/chart/picture';
 import { Banner, Button, Card, EmptyState, MenuGroup, MenuRow, ProgressBar, Text } from '@/components/common';
+import { useIsCompactHeight } from '@/components/layout';
 import { describeLastActivity } from '@/domain/projects';
 import { getPercentDone } from '@/domain/projectStatus';
 import { formatQuantity } from '@/domain/text';
 import { useImportPattern } from '@/hooks/useImportPattern';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 
@@ -19,6 +21,18 @@ type StepProps<Kind extends ImportStep['kind']> = Extract<ImportStep, { kind: Ki
   onCancel: () => void;
 };
 
+/** Memoized, because the illustration would otherwise render at each progress update. */
+const ProgressHeading = memo(function ProgressHeading({ isSaving }: { isSaving: boolean }) {
+  const isCompactHeight = useIsCompactHeight();
+  return (
+    <EmptyState
+      motif={isCompactHeight ? undefined : 'bobbin'}
+      title={isSaving ? 'Saving your project' : 'Reading your chart'}
+      message="Counting every stitch and sorting the threads."
+    />
+  );
+});
+
 export function ProgressStep({ fileName, fraction, onCancel }: StepProps<'progress'>) {
   const styles = useStyles();
   return (
@@ -26,11 +40,7 @@ export function ProgressStep({ fileName, fraction, onCancel }: StepProps<'progre
       fileName={fileName}
       actions={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
-      <EmptyState
-        motif="bobbin"
-        title={fraction < 1 ? 'Reading your chart' : 'Saving your project'}
-        message="Counting every stitch and sorting the threads."
-      />
+      <ProgressHeading isSaving={fraction === 1} />
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} height={8} accessibilityLabel="Import progress" />
         <Text variant="figure" align="center" aria-hidden>
@@ -43,6 +53,7 @@ export function ProgressStep({ fileName, fraction, onCancel }: StepProps<'progre
 
 export function DuplicateStep({ fileName, project, onAnswer }: StepProps<'duplicate'>) {
   const styles = useStyles();
+  const thumbnailHeight = useIsShortWindow() ? 90 : 200;
   const today = useAppSelector((state) => state.device.today);
   const actions = (
     <>
@@ -57,7 +68,7 @@ export function DuplicateStep({ fileName, project, onAnswer }: StepProps<'duplic
         message="Carry on where you left off, or start another copy with its own progress."
       />
       <Card isPadded={false} style={styles.projectCard}>
-        <ProjectThumbnail project={project} style={styles.thumbnail} />
+        <ProjectThumbnail project={project} style={[styles.thumbnail, { height: thumbnailHeight }]} />
         <View style={styles.projectLabels}>
           <Text variant="section" numberOfLines={2}>
             {project.name}
@@ -79,6 +90,7 @@ export function OmissionsStep({
   onContinue,
   onCancel,
 }: StepProps<'omissions'>) {
+  const isShortWindow = useIsShortWindow();
   const actions = (
     <>
       <Button label="Import without them" onPress={onContinue} />
@@ -88,7 +100,7 @@ export function OmissionsStep({
   return (
     <ImportLayout fileName={fileName} actions={actions}>
       <EmptyState
-        icon="warning-outline"
+        icon={isShortWindow ? undefined : 'warning-outline'}
         title={getOmissionsTitle(omissions)}
         message={`The rest of the chart, ${formatQuantity(stitchCount, 'stitch', 'stitches')}, was read in full.`}
       />
@@ -108,6 +120,7 @@ export function OmissionsStep({
 export function FailureStep({ fileName, failure, onRetry }: StepProps<'failed'> & { onRetry: () => void }) {
   const { importFromPicker } = useImportPattern('replace');
   const { title, cause, advice, isRetryable } = FAILURE_MESSAGES[failure];
+  const isShortWindow = useIsShortWindow();
   const hasFile = fileName !== undefined;
   const canRetry = isRetryable === true && hasFile;
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${cause}`), [title, cause]);
@@ -123,7 +136,12 @@ export function FailureStep({ fileName, failure, onRetry }: StepProps<'failed'> 
   );
   return (
     <ImportLayout fileName={fileName} actions={actions}>
-      <EmptyState motif="magnifier" title={title} message={cause} />
+      <EmptyState
+        icon="alert-circle-outline"
+        motif={isShortWindow ? undefined : 'magnifier'}
+        title={title}
+        message={cause}
+      />
       <Banner title="What to do" message={advice} />
     </ImportLayout>
   );
@@ -132,6 +150,6 @@ export function FailureStep({ fileName, failure, onRetry }: StepProps<'failed'> 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
   progress: { gap: spacing.md, paddingHorizontal: spacing.xl },
   projectCard: { borderRadius: radii.lg },
-  thumbnail: { height: 200, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  thumbnail: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   projectLabels: { gap: spacing.xxs, padding: spacing.lg },
 }));

@@ -1,10 +1,11 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useToast } from '@/components/common';
 import { FREE_PATTERN_COUNT } from '@/constants/limits';
 import type { Project } from '@/domain/records';
 import type { Omission } from '@/formats';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation, type AppNavigation } from '@/hooks/useAppNavigation';
 import { useHaptics } from '@/hooks/useHaptics';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useAppDispatch } from '@/store/hooks';
@@ -32,6 +33,16 @@ function getRequest(importId: string): ImportRequest {
   return request?.file ? { ...request, file: bufferFile(request.file) } : { file: null };
 }
 
+/** A file can be opened with the app while another chart is showing. That viewer closes, so that only one exists. */
+function replaceWithViewer(navigation: AppNavigation, projectId: string): void {
+  const state = navigation.getState();
+  const routes = state.routes.filter((route) => route.name !== 'Viewer');
+  if (routes.length < state.routes.length) {
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+  }
+  navigation.replace('Viewer', { projectId });
+}
+
 /** Runs the import of an `Import` route and navigates when it ends. Leaving the route cancels it. */
 export function useImportFlow(importId: string): ImportFlow {
   const dispatch = useAppDispatch();
@@ -54,12 +65,12 @@ export function useImportFlow(importId: string): ImportFlow {
       });
     } else {
       if (outcome.isNew) haptics.playSuccess();
-      navigation.replace('Viewer', { projectId: outcome.projectId });
+      replaceWithViewer(navigation, outcome.projectId);
     }
   });
 
-  const startAttempt = useEffectEvent(async (signal: AbortSignal) => {
-    const outcome = await dispatch(
+  const startAttempt = useEffectEvent((signal: AbortSignal) =>
+    dispatch(
       runImport(request, {
         signal,
         onProgress: (fraction) => setStep({ kind: 'progress', fraction }),
@@ -69,13 +80,14 @@ export function useImportFlow(importId: string): ImportFlow {
           new Promise((onContinue) => setStep({ kind: 'omissions', omissions, stitchCount, onContinue })),
         ensurePatternAllowed: () => premiumGate.ensureAllowed('patterns'),
       }),
-    );
-    if (!signal.aborted) handleOutcome(outcome);
-  });
+    ),
+  );
 
   useEffect(() => {
     const controller = new AbortController();
-    void startAttempt(controller.signal);
+    void startAttempt(controller.signal).then((outcome) => {
+      if (!controller.signal.aborted) handleOutcome(outcome);
+    });
     // The screen can stay mounted during its closing transition.
     const unsubscribe = navigation.addListener('beforeRemove', () => controller.abort());
     return () => {

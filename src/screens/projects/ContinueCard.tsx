@@ -12,7 +12,7 @@ import { ProjectProgress } from './ProjectProgress';
 
 /** The picture's share of the window's height. */
 const PICTURE_HEIGHT_FRACTION = 0.2;
-const MIN_PICTURE_HEIGHT = 140;
+const MIN_PICTURE_HEIGHT = 120;
 
 /** The large card of the current project. With `isWide`, its picture stands beside its labels. */
 export function ContinueCard({ isWide, ...cardProps }: ProjectCardProps & { isWide: boolean }) {
@@ -41,9 +41,14 @@ export function ContinueCard({ isWide, ...cardProps }: ProjectCardProps & { isWi
               </Text>
               <Text variant="section">{getPercentDone(project)}%</Text>
             </View>
-            <Text variant="caption" tone="muted" style={styles.caption}>
-              {describeLastActivity(project, today)} · {describeDoneCount(project)}
-            </Text>
+            <View style={styles.captions}>
+              <Text variant="caption" tone="muted">
+                {describeLastActivity(project, today)}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {describeDoneCount(project)}
+              </Text>
+            </View>
             <ProjectProgress project={project} />
           </View>
           <View style={styles.playIcon}>
@@ -53,10 +58,10 @@ export function ContinueCard({ isWide, ...cardProps }: ProjectCardProps & { isWi
       </ProjectButton>
       <IconButton
         icon="ellipsis-horizontal"
-        variant={isWide ? 'plain' : 'surface'}
+        variant="surface"
         accessibilityLabel={`Options for ${project.name}`}
         onPress={() => onShowMenu(project)}
-        style={styles.menuButton}
+        style={[styles.menuButton, isWide && styles.wideMenuButton]}
       />
     </View>
   );
@@ -72,7 +77,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   details: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   name: { flex: 1 },
-  caption: { marginBottom: spacing.xs },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   playIcon: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -84,4 +95,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.accent,
   },
   menuButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  wideMenuButton: { right: '50%', marginRight: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import { Button, EmptyState } from '@/components/common';
 import type { ProjectStatus } from '@/domain/projects';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface ImportProps {
   onImport: () => void;
@@ -23,13 +24,15 @@ function StartButtons({ onImport, isSmall }: ImportProps & { isSmall?: boolean }
 }
 
 export function NoProjects({ onImport }: ImportProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
+      isCompact={isShortWindow}
       motif="tulips"
       title="Import a pattern or browse free ones"
-      message="Bring an OXS or XSD chart from Files or Mail."
+      message={isShortWindow ? undefined : 'Bring an OXS or XSD chart from Files or Mail.'}
     >
-      <StartButtons onImport={onImport} />
+      <StartButtons onImport={onImport} isSmall={isShortWindow} />
     </EmptyState>
   );
 }
@@ -40,7 +43,7 @@ export function NoSearchResults({ query, onClear }: { query: string; onClear: ()
       isCompact
       motif="magnifier"
       title="No projects found"
-      message={`No project is named like “${query}”.`}
+      message={`No project’s name matches “${query}”.`}
     >
       <Button label="Show all projects" variant="secondary" onPress={onClear} />
     </EmptyState>

@@ -16,10 +16,12 @@ import type { Project } from '@/domain/records';
 import { formatCount } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { selectReadOnlyProjectIds } from '@/store/entitlement';
 import { useAppSelector } from '@/store/hooks';
 
+import { RestoreBanner, SessionExpiredBanner } from './BackupNotices';
 import { ContinueCard } from './ContinueCard';
 import { ProjectCard } from './ProjectCard';
 import { EmptyStatus, NoSearchResults } from './ProjectEmptyStates';
@@ -50,6 +52,7 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
   const { requestPremium } = usePremiumGate();
   const showMenu = useProjectMenu();
   const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
+  const isShortWindow = useIsShortWindow();
   const paddingBottom = useBottomInset();
   const today = useAppSelector((state) => state.device.today);
   const readOnlyIds = useFocusedSelector(selectReadOnlyProjectIds);
@@ -72,29 +75,40 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
   );
   const cardProps = { today, onOpen: openProject, onShowMenu: showMenu };
 
+  const statusChips = (
+    <ChipRow>
+      {STATUSES.map((chipStatus) => {
+        const label = STATUS_LABELS[chipStatus];
+        const projectCount = groups[chipStatus].length;
+        return (
+          <Chip
+            key={chipStatus}
+            label={projectCount > 0 ? `${label} ${formatCount(projectCount)}` : label}
+            isSelected={chipStatus === status}
+            onPress={() => setStatus(chipStatus)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+
+  // In a short window the large card would hide the effect of a chip, so it follows the chips, under Active only.
+  const showsCurrentProject = currentProject !== undefined && (!isShortWindow || status === 'active');
   const header = (
     <View style={styles.header}>
-      {currentProject && <ContinueCard project={currentProject} isWide={columnCount > 1} {...cardProps} />}
+      <SessionExpiredBanner />
+      <RestoreBanner />
+      {isShortWindow && statusChips}
+      {showsCurrentProject && (
+        <ContinueCard project={currentProject} isWide={columnCount > 1} {...cardProps} />
+      )}
       {readOnlyIds.size > 0 && (
         <Banner
           message={`The free plan keeps your ${FREE_PATTERN_COUNT} latest projects open for stitching. The rest are read-only.`}
           action={{ label: 'See Premium', onPress: () => void requestPremium('patterns') }}
         />
       )}
-      <ChipRow>
-        {STATUSES.map((chipStatus) => {
-          const label = STATUS_LABELS[chipStatus];
-          const projectCount = groups[chipStatus].length;
-          return (
-            <Chip
-              key={chipStatus}
-              label={projectCount > 0 ? `${label} ${formatCount(projectCount)}` : label}
-              isSelected={chipStatus === status}
-              onPress={() => setStatus(chipStatus)}
-            />
-          );
-        })}
-      </ChipRow>
+      {!isShortWindow && statusChips}
     </View>
   );
 
@@ -118,7 +132,7 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
         isSearching ? (
           <NoSearchResults query={query} onClear={onClearQuery} />
         ) : (
-          <EmptyStatus status={status} hasCurrentProject={currentProject !== undefined} onImport={onImport} />
+          <EmptyStatus status={status} hasCurrentProject={showsCurrentProject} onImport={onImport} />
         )
       }
       // Otherwise the list would scroll to follow a card that moves when its project is stitched.

@@ -5,8 +5,10 @@ import { Screen, ScreenHeader, ScrollScreen } from '@/components/layout';
 import { describeActiveCount } from '@/domain/projects';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useImportPattern } from '@/hooks/useImportPattern';
+import { selectBackupStatus } from '@/store/backup';
 import { selectSortedProjects } from '@/store/projects';
 
+import { RestoreInProgress, SessionExpiredBanner } from './BackupNotices';
 import { NoProjects } from './ProjectEmptyStates';
 import { ProjectList } from './ProjectList';
 import { useOpenedFiles } from './useOpenedFiles';
@@ -16,6 +18,7 @@ export function ProjectsScreen() {
   useOpenedFiles();
   const { importFromPicker } = useImportPattern();
   const projects = useFocusedSelector(selectSortedProjects);
+  const backupStatus = useFocusedSelector(selectBackupStatus);
   const [query, setQuery] = useState('');
   const importAction = {
     icon: 'add',
@@ -37,7 +40,12 @@ export function ProjectsScreen() {
           />
         }
       >
-        <NoProjects onImport={importFromPicker} />
+        <SessionExpiredBanner />
+        {backupStatus.kind === 'restoring' ? (
+          <RestoreInProgress progress={backupStatus.progress} />
+        ) : (
+          <NoProjects onImport={importFromPicker} />
+        )}
       </ScrollScreen>
     );
   }
