@@ -75,18 +75,18 @@ export function findTypedDmcColor(typed: ThreadIdentity): DmcColor | undefined {
   return findDmcColor(getThreadKey(resolveThreadIdentity(typed)));
 }
 
-/** Returns the name and color for the brand and code of `next`. Values that the user entered are kept. */
+/** Returns the name and color for the brand and code of `next`. A name that the user typed is kept. */
 export function fillThreadDetails(
   previous: ThreadInput,
   next: ThreadIdentity,
 ): Pick<ThreadInput, 'name' | 'rgb'> {
   const previousColor = findTypedDmcColor(previous);
   const color = findTypedDmcColor(next);
+  if (color === previousColor) return { name: previous.name, rgb: previous.rgb };
   const isNameFilled = previous.name === '' || previous.name === previousColor?.name;
-  const isRgbFilled = previous.rgb === null || previous.rgb === previousColor?.rgb;
   return {
     name: isNameFilled ? (color?.name ?? '') : previous.name,
-    rgb: isRgbFilled ? (color?.rgb ?? null) : previous.rgb,
+    rgb: color?.rgb ?? (previous.rgb === previousColor?.rgb ? null : previous.rgb),
   };
 }
 

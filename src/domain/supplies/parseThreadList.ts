@@ -71,11 +71,15 @@ const SEPARATOR_PATTERN = new RegExp(`;| and |(?<!${TIMES} ?\\d{1,3}(?=,[05]0?(?
 /** Splits a leading brand from `text`. `brands` are sorted by descending length. */
 function splitBrand(text: string, brands: readonly string[]): { brand?: string; rest: string } {
   const lowerCaseText = text.toLowerCase();
-  const brand = brands.find((candidate) => lowerCaseText.startsWith(candidate.toLowerCase()));
+  const brand = brands.find(
+    (candidate) =>
+      lowerCaseText.startsWith(candidate.toLowerCase()) &&
+      !/[a-z]/.test(lowerCaseText.charAt(candidate.length)),
+  );
   return { brand, rest: brand ? text.slice(brand.length).replace(/^[ :,;-]+/, '') : text };
 }
 
-/** Reads `310`, `310 Black x2`, `2 x DMC 310` or `Black`. */
+/** Reads `310`, `310 Black x2`, `2 x DMC 310`, `403 Anchor` or `Black`. */
 function parseItem(text: string, defaultBrand: string, brands: readonly string[]): ListItem | undefined {
   if (text.length > MAX_ITEM_LENGTH) return undefined;
   const prefix = LEADING_QUANTITY_PATTERN.exec(text);
@@ -86,8 +90,9 @@ function parseItem(text: string, defaultBrand: string, brands: readonly string[]
 
   const match = ITEM_PATTERN.exec(rest);
   if (!match) return undefined;
-  const [, code, name, ...quantities] = match;
-  return { brand, code, name, quantity: prefix?.[1] ?? quantities.find(Boolean) };
+  const [, code, words = '', ...quantities] = match;
+  const { brand: trailingBrand, rest: name } = splitBrand(words, brands);
+  return { brand: trailingBrand ?? brand, code, name, quantity: prefix?.[1] ?? quantities.find(Boolean) };
 }
 
 /** Reads codes that only spaces separate: `310 321x2 blanc`. */
@@ -98,32 +103,39 @@ function parseCodeWords(text: string, brand: string): ListItem[] | undefined {
   return matches.map(([, code, quantity]) => ({ brand, code, quantity }));
 }
 
-function isColorCode(name: string | undefined): boolean {
-  return name !== undefined && CODE_WORD_PATTERN.test(name);
+function isColorCode(word: string): boolean {
+  return CODE_WORD_PATTERN.test(word);
 }
 
 /** Whether `item` reads the second code of `310 blanc` as a name. `Blanc White` is one thread. */
 function hasCodeAsName(item: ListItem): boolean {
   const ownName = findDmcColor(getThreadKey(item))?.name;
-  const words = item.name?.split(' ') ?? [];
-  return words.length > 0 && words.every(isColorCode) && item.name?.toLowerCase() !== ownName?.toLowerCase();
+  const { name = '' } = item;
+  return name.split(' ').every(isColorCode) && name.toLowerCase() !== ownName?.toLowerCase();
+}
+
+/** Removes quotes, a bullet and repeated spaces. Tabs stay, because they mark a spreadsheet row. */
+function cleanLine(line: string): string {
+  return line
+    .replaceAll('"', '')
+    .replace(/[^\S\t]+/g, ' ')
+    .trim()
+    .replace(/^[-•*]\s/, '');
+}
+
+function matchCsvRow(line: string): RegExpExecArray | null {
+  return line.length > MAX_ITEM_LENGTH ? null : CSV_ROW_PATTERN.exec(line);
 }
 
 /**
- * Splits a line into the texts of its items. A line with tabs is one spreadsheet row. So is `310,Black,2`, and
- * `310,2` if the list has several lines; alone, the latter names threads 310 and 2.
+ * Splits a line into the texts of its items. A line with tabs is one spreadsheet row, and so is `310,Black,2`.
+ * `310,2` is a row if `isCsv`, and otherwise names threads 310 and 2.
  */
-function splitLine(line: string, isMultiline: boolean): string[] {
-  const text = line
-    .replaceAll('"', '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^[-•*] /, '');
-  if (text === '' || HEADER_PATTERN.test(text)) return [];
-  if (line.trim().includes('\t')) return [text];
-  const row = text.length > MAX_ITEM_LENGTH ? null : CSV_ROW_PATTERN.exec(text);
-  if (row && (row[2] ? !isColorCode(row[2]) : isMultiline)) return [row.slice(1).filter(Boolean).join(' ')];
-  return text
+function splitLine(line: string, isCsv: boolean): string[] {
+  if (line.includes('\t')) return [line.replace(/\s+/g, ' ')];
+  const row = matchCsvRow(line);
+  if (row && (isCsv || (row[2] && !isColorCode(row[2])))) return [row.slice(1).filter(Boolean).join(' ')];
+  return line
     .split(SEPARATOR_PATTERN)
     .map((part) => part.trim())
     .filter(Boolean);
@@ -152,10 +164,14 @@ export function parseThreadList(listText: string, inventory: Inventory): ThreadL
     else invalidQuantityTexts.push(text);
   }
 
-  const lines = listText.trim().split(/[\r\n]+/);
+  const lines = listText
+    .split(/[\r\n]+/)
+    .map(cleanLine)
+    .filter((line) => line !== '' && !HEADER_PATTERN.test(line));
+  const isCsv = lines.length > 1 && lines.filter(matchCsvRow).length > lines.length / 2;
   for (const line of lines) {
     let lineBrand = DMC_BRAND;
-    for (const text of splitLine(line, lines.length > 1)) {
+    for (const text of splitLine(line, isCsv)) {
       const item = parseItem(text, lineBrand, brands);
       const { brand = lineBrand, rest } = splitBrand(text, brands);
       const items = item && !hasCodeAsName(item) ? [item] : parseCodeWords(rest, brand);

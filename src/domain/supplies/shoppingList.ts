@@ -69,7 +69,7 @@ export function summarizeShortages(shortages: readonly Shortage[]): string {
 }
 
 export function describeEstimate(stitchesPerInch: number): string {
-  return `For the stitches left at ${stitchesPerInch} to the inch, allowing for waste.`;
+  return `Stitches left, ${stitchesPerInch} to the inch, allowing for waste.`;
 }
 
 export function formatShoppingList(

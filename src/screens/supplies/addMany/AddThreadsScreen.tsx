@@ -114,7 +114,7 @@ export function AddThreadsScreen() {
       ) : (
         <PastedList
           text={listText}
-          list={list}
+          list={{ ...list, additions }}
           isTooLong={isListTooLong}
           inventory={inventory}
           onChangeText={setListText}

@@ -49,7 +49,7 @@ export function PastedList({ text, list, isTooLong, inventory, onChangeText }: P
       <TextField
         label="Your list"
         placeholder="310, 321 x2; blanc"
-        hint="Separate threads with commas or new lines, or paste columns from a spreadsheet. Name any brand but DMC: Anchor 403."
+        hint="Separate threads with commas or new lines, or paste columns from a spreadsheet. For other brands, write Anchor 403."
         error={isTooLong ? `Paste at most ${formatCount(MAX_LIST_LENGTH)} characters at a time` : undefined}
         value={text}
         onChangeText={onChangeText}

@@ -3,10 +3,11 @@ import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, FormTextField, TextField } from '@/components/common';
-import { normalizeThreadIdentity, type ThreadIdentity } from '@/domain/pattern';
+import { getThreadKey, normalizeThreadIdentity, type ThreadIdentity } from '@/domain/pattern';
 import {
   DMC_BRAND,
   fillThreadDetails,
+  findDmcColor,
   findTypedDmcColor,
   type DmcColor,
   type ThreadInput,
@@ -26,6 +27,8 @@ export function ThreadFields({ form: { control, getValues, setValue }, isReadOnl
   const [isColorSheetOpen, setIsColorSheetOpen] = useState(false);
   const [brand, code, name, rgb] = useWatch({ control, name: ['brand', 'code', 'name', 'rgb'] });
   const isListed = findTypedDmcColor({ brand, code }) !== undefined;
+  // A whole name such as "Coral" is also the start of others, so it still gets suggestions.
+  const isListedCode = findDmcColor(getThreadKey({ brand, code })) !== undefined;
   const isDmc = normalizeThreadIdentity({ brand, code }).brand === DMC_BRAND;
   const fieldProps = { control, editable: !isReadOnly };
 
@@ -50,7 +53,7 @@ export function ThreadFields({ form: { control, getValues, setValue }, isReadOnl
         <IdentityField {...fieldProps} name="brand" label="Brand" onChange={fillDetails} />
         <IdentityField {...fieldProps} name="code" label="Number" onChange={fillDetails} />
       </View>
-      {isDmc && !isListed && !isReadOnly && (
+      {isDmc && !isListedCode && !isReadOnly && (
         <DmcSuggestions query={code || name} onSelect={selectSuggestion} />
       )}
       <FormTextField {...fieldProps} name="name" label="Name" autoCapitalize="words" />

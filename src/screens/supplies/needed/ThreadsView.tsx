@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/common';
+import { Chip, ChipRow, IconButton } from '@/components/common';
 import { SPACING } from '@/constants/theme';
 import { findCurrentProject } from '@/domain/projects';
 import { joinDetails } from '@/domain/supplies';
@@ -52,17 +52,23 @@ export function ThreadsView({ neededForProjectId, onFilterChange, ...searchProps
   const isFiltered = project !== undefined && project.id === neededForProjectId;
 
   const filters = project && (
-    <ChipRow style={styles.filters}>
-      <Chip label="All" isSelected={!isFiltered} onPress={() => onFilterChange(undefined)} />
-      <Chip
-        label={joinDetails([`Needed for ${shortenName(project.name)}`, needs.shortages?.length.toString()])}
-        isSelected={isFiltered}
-        onPress={() => onFilterChange(project.id)}
-      />
+    <View style={styles.filters}>
+      <ChipRow style={styles.chips}>
+        <Chip label="All" isSelected={!isFiltered} onPress={() => onFilterChange(undefined)} />
+        <Chip
+          label={joinDetails([`Needed for ${shortenName(project.name)}`, needs.shortages?.length.toString()])}
+          isSelected={isFiltered}
+          onPress={() => onFilterChange(project.id)}
+        />
+      </ChipRow>
       {projects.length > 1 && (
-        <Chip label="Another project" icon="swap-horizontal" onPress={() => setIsChooserOpen(true)} />
+        <IconButton
+          icon="swap-horizontal"
+          accessibilityLabel="Another project"
+          onPress={() => setIsChooserOpen(true)}
+        />
       )}
-    </ChipRow>
+    </View>
   );
 
   return (
@@ -86,4 +92,7 @@ export function ThreadsView({ neededForProjectId, onFilterChange, ...searchProps
   );
 }
 
-const styles = StyleSheet.create({ filters: { marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs },
+  chips: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
+});

@@ -68,7 +68,7 @@ function OrganizerRow({ collection, id, isFirst, isLast, stockText, ...content }
           onPress={openItem}
           onLongPress={() => void showMenu()}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={deleteRow}
+          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteRow()}
         />
       </SwipeToDelete>
     </CardSlice>
