@@ -57,7 +57,7 @@ function getUndoneColors(rgb: string, threadIndex: number, appearance: ChartAppe
     const ink = mixColors(colors.textMuted, background, 0.38);
     return { fill, overviewFill: fill, ink: chartStyle === 'colors' ? null : ink, line: ink, halo: fill };
   }
-  const lineColors = { line: rgb, halo: getContrastingInk(rgb) };
+  const lineColors = { line: rgb, halo: mixColors(rgb, getContrastingInk(rgb), 0.7) };
   const getVisibleFill = (fill: string): string =>
     getContrastRatio(fill, background) < MIN_FILL_CONTRAST ? mixColors(fill, colors.text, 0.08) : fill;
   if (chartStyle === 'colors') {
@@ -82,7 +82,7 @@ export function createPalette(
     return {
       ...undone,
       thread: rgb,
-      edge: isFaint ? mixColors(rgb, text, 0.5) : mixColors(rgb, inkDark, 0.4),
+      edge: isFaint ? mixColors(rgb, text, 0.62) : mixColors(rgb, inkDark, 0.4),
       sheen: mixColors(rgb, inkLight, 0.55),
       pixels: {
         thread: toPixel(rgb),

@@ -23,7 +23,7 @@ import { useActiveSession } from './useActiveSession';
 import { useIsReadOnly } from './useViewerState';
 
 /** From this window width, in points, the legend stands beside the chart. */
-const SIDE_LEGEND_MIN_WIDTH = 740;
+const SIDE_LEGEND_MIN_WIDTH = 768;
 const SIDE_LEGEND_WIDTH = 320;
 
 type Panel = 'info' | 'layers' | 'legend' | 'preview' | 'celebration';

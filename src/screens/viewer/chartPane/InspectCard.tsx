@@ -91,9 +91,15 @@ function StitchRow({
   const type = STITCH_TYPE_BY_SHAPE[shape];
   const strands =
     type === 'back' ? formatQuantity(thread.backstitchStrands, 'strand') : describeStrands(thread);
+  const detail = type === 'bead' ? SHAPE_NAMES[shape] : `${SHAPE_NAMES[shape]} · ${strands}`;
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
-      <Touchable aria-selected={isSelected} onPress={onPress} style={styles.description}>
+      <Touchable
+        accessibilityLabel={`${getThreadLabel(thread)}, ${thread.name}, ${detail}`}
+        aria-selected={isSelected}
+        onPress={onPress}
+        style={styles.description}
+      >
         <ThreadSymbol color={thread.rgb} symbol={thread.symbol} size={38} />
         <View style={styles.labels}>
           <Text variant="name">
@@ -103,7 +109,7 @@ function StitchRow({
             </Text>
           </Text>
           <Text variant="caption" tone="muted">
-            {type === 'bead' ? SHAPE_NAMES[shape] : `${SHAPE_NAMES[shape]} · ${strands}`}
+            {detail}
           </Text>
         </View>
       </Touchable>
