@@ -7,10 +7,10 @@ import { createProject } from '@/store/projects';
 import type { AppDispatch } from '@/store/types';
 
 import { buildChart } from '../charts';
-import type { MemoryServer } from '../standIns/memoryServer';
 import { createTestApi, type TestApi } from './createTestApi';
 import { createTestServices, type TestServices } from './createTestServices';
 import { signInTestAccount } from './signInTestAccount';
+import type { MemoryServer } from '../standIns/memoryServer';
 
 const SAMPLE_CHART = buildChart(['aaaaa', 'ababa', 'bbbbb', 'aabbb'], { title: null });
 

@@ -1,12 +1,11 @@
+import { ApiError } from '@/api';
 import { putRecord, type Project, type Thread } from '@/domain/records';
 import { saveRecords } from '@/store/records';
 
-import { ApiError } from '@/api';
-
-import { MemoryServer } from '../standIns/memoryServer';
-import type { MemoryAccount } from '../standIns/memoryServerAccount';
 import { TEST_EMAIL } from './signInTestAccount';
 import { startSyncedDevice, type TestDevice } from './TestDevice';
+import { MemoryServer } from '../standIns/memoryServer';
+import type { MemoryAccount } from '../standIns/memoryServerAccount';
 
 export interface SharedProject {
   server: MemoryServer;

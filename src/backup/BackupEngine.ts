@@ -8,6 +8,7 @@ import { toBackupError } from './BackupError';
 import type { BackupContext, LocalState, Progress } from './context';
 import { eraseDevice } from './device/eraseDevice';
 import { exportFile, restoreFile, type ExportResult, type FileRestoreResult } from './exportFile';
+import { parseSnapshot } from './formats/snapshot';
 import { ChangeQueue } from './sync/ChangeQueue';
 import { finishInterruptedMerge } from './sync/pullRevision';
 import type { FileProblem } from './sync/pushSnapshot';
@@ -129,10 +130,13 @@ export class BackupEngine {
   async restoreRevision(revision: number): Promise<void> {
     const restoring = this.runExclusively(async () => {
       const { signal } = this.controller;
+      // It is fetched first, because the upload of the sync can remove the oldest kept revision.
+      const reply = await this.context.api.backup.getRecords({ revision }, { signal });
+      const kept = parseSnapshot(reply?.snapshot);
       await this.sync(signal);
       const onProgress = (progress: Progress): void =>
         this.host.reportState({ activity: 'restoring', progress });
-      await revertToRevision(this.context, revision, { signal, onProgress });
+      await revertToRevision(this.context, kept, { signal, onProgress });
     });
     const syncing = this.retrySync();
     await restoring.catch(rethrowTyped);

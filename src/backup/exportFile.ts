@@ -11,8 +11,9 @@ import { captureSnapshot, filterProjects } from './device/captureSnapshot';
 import { findPatternFiles, flushWrites, verifyPatternFiles } from './device/deviceFiles';
 import { installProject, listMissingProjects } from './device/installProject';
 import { prepareMerge } from './device/mergeIntoDevice';
+import { loadPackage } from './device/packageCache';
 import { ArchiveReader, ArchiveWriter, MAX_ARCHIVE_BYTES } from './formats/archive';
-import { readPatternEntries, writePatternEntries } from './formats/patternPackage';
+import { copyPackageEntries, readPatternEntries } from './formats/patternPackage';
 import {
   createEmptySnapshot,
   decodeMask,
@@ -61,7 +62,8 @@ function* divideTask(
 
 /** Writes all records and pattern files as one ZIP file, one pattern at a time, and opens the share sheet. */
 export async function exportFile(context: BackupContext, options: TaskOptions): Promise<ExportResult> {
-  const { services, storage } = context;
+  const { services } = context;
+  const { signal } = options;
   const { snapshot, skippedRecords } = await captureSnapshot(context, createEmptySnapshot());
   const unreadableIds = new Set<string>();
 
@@ -69,13 +71,14 @@ export async function exportFile(context: BackupContext, options: TaskOptions): 
     const archive = new ArchiveWriter('crosslet-backup');
     for (const [project, taskOptions] of divideTask(snapshot, options)) {
       const pattern = snapshot.records.patterns[project.patternId];
-      const files = await findPatternFiles(storage, pattern);
-      if (files) await runInSlices(writePatternEntries(archive, pattern, files), taskOptions);
+      const packageBytes = await loadPackage(context, pattern, taskOptions);
+      if (packageBytes) await runInSlices(copyPackageEntries(archive, pattern, packageBytes), { signal });
       else unreadableIds.add(project.id);
+      taskOptions.onProgress?.(1);
       yield* archive.takeChunks();
     }
     const bytes = encodeSnapshot(filterProjects(snapshot, ({ id }) => !unreadableIds.has(id)));
-    await runInSlices(archive.addCompressed(SNAPSHOT_NAME, bytes), { signal: options.signal });
+    await runInSlices(archive.addCompressed(SNAPSHOT_NAME, bytes), { signal });
     archive.addText(CHECKSUM_NAME, await services.crypto.computeSha256(bytes));
     archive.finish();
     yield* archive.takeChunks();

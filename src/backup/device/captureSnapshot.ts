@@ -11,8 +11,8 @@ import {
 import { runInSlices } from '@/formats/runInSlices';
 
 import type { BackupContext } from '../context';
-import { encodeMask, type Snapshot } from '../formats/snapshot';
 import { findMask } from './deviceFiles';
+import { encodeMask, type Snapshot } from '../formats/snapshot';
 
 export interface Capture {
   snapshot: Snapshot;

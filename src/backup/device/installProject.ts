@@ -5,8 +5,8 @@ import type { Project, RecordChange } from '@/domain/records';
 import { runInSlices } from '@/formats/runInSlices';
 
 import type { BackupContext } from '../context';
-import { decodeMask, type Snapshot } from '../formats/snapshot';
 import { findMask, flushWrites } from './deviceFiles';
+import { decodeMask, type Snapshot } from '../formats/snapshot';
 
 /** Lists the projects of `snapshot` whose records the device lacks without having deleted them, latest first. */
 export function listMissingProjects({ local, queue }: BackupContext, snapshot: Snapshot): Project[] {

@@ -5,9 +5,9 @@ import type { Project, RecordChange } from '@/domain/records';
 import { runInSlices } from '@/formats/runInSlices';
 
 import type { BackupContext } from '../context';
-import { decodeMask, type Snapshot } from '../formats/snapshot';
 import { isProjectChanged } from './captureSnapshot';
 import { findMask } from './deviceFiles';
+import { decodeMask, type Snapshot } from '../formats/snapshot';
 
 interface MaskVersions {
   base: DoneMask | null;

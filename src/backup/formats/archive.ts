@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 
-import type { Steps } from '@/domain/pattern';
+import { processInBatches, type Steps } from '@/domain/pattern';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 import { decompress, streamGzip } from './gzip';
@@ -9,6 +9,7 @@ import { decompress, streamGzip } from './gzip';
 /** An archive is read into memory whole. */
 export const MAX_ARCHIVE_BYTES = 300 * 1024 * 1024;
 
+const COPY_BATCH_BYTES = 65_536;
 const ARCHIVE_VERSION = 1;
 const MANIFEST_NAME = 'manifest.json';
 
@@ -45,6 +46,15 @@ export class ArchiveWriter {
   *addCompressed(name: string, bytes: Uint8Array): Steps<void> {
     const entry = this.startEntry(`${name}.gz`);
     yield* streamGzip(bytes, (chunk, isFinal) => entry.push(chunk, isFinal));
+  }
+
+  /** Copies what `addCompressed` wrote to `source`, without compressing it again. */
+  *copyCompressed(name: string, source: ArchiveReader): Steps<void> {
+    const bytes = source.getEntry(`${name}.gz`);
+    const entry = this.startEntry(`${name}.gz`);
+    const pushRange = (start: number, end: number): void =>
+      entry.push(bytes.subarray(start, end), end === bytes.length);
+    yield* processInBatches(bytes.length, pushRange, COPY_BATCH_BYTES);
   }
 
   finish(): void {
@@ -108,7 +118,7 @@ export class ArchiveReader {
     return decompress(this.getEntry(`${name}.gz`), maxByteCount);
   }
 
-  private getEntry(name: string): Uint8Array {
+  getEntry(name: string): Uint8Array {
     if (!this.entries[name]) throw new BackupError('damaged', `The archive has no entry with name=${name}`);
     return this.entries[name];
   }

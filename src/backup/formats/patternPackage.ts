@@ -13,17 +13,6 @@ function getEntryNames({ id, format }: Pattern): Record<keyof PatternFiles, stri
   return { source: `patterns/${id}/source.${format}`, chart: `patterns/${id}/chart` };
 }
 
-/** The chart is stored beside its source, so that a restore never depends on how a later reader orders stitches. */
-export function* writePatternEntries(
-  archive: ArchiveWriter,
-  pattern: Pattern,
-  files: PatternFiles,
-): Steps<void> {
-  const names = getEntryNames(pattern);
-  yield* scaleProgress(archive.addCompressed(names.source, files.source), 0, SOURCE_FRACTION);
-  yield* scaleProgress(archive.addCompressed(names.chart, files.chart), SOURCE_FRACTION, 1);
-}
-
 export function* readPatternEntries(archive: ArchiveReader, pattern: Pattern): Steps<PatternFiles> {
   const names = getEntryNames(pattern);
   return {
@@ -32,14 +21,29 @@ export function* readPatternEntries(archive: ArchiveReader, pattern: Pattern): S
   };
 }
 
-/** Returns the one file that the server keeps for `pattern`. */
+/**
+ * Returns the package of `pattern`: the one file that the server keeps for it. The chart is stored beside its source,
+ * so that a restore never depends on how a later reader orders stitches.
+ */
 export function* packPattern(pattern: Pattern, files: PatternFiles): Steps<Uint8Array> {
   const archive = new ArchiveWriter('crosslet-pattern');
-  yield* writePatternEntries(archive, pattern, files);
+  const names = getEntryNames(pattern);
+  yield* scaleProgress(archive.addCompressed(names.source, files.source), 0, SOURCE_FRACTION);
+  yield* scaleProgress(archive.addCompressed(names.chart, files.chart), SOURCE_FRACTION, 1);
   archive.finish();
   return yield* concatenateBytes(archive.takeChunks());
 }
 
 export function unpackPattern(pattern: Pattern, bytes: Uint8Array): Steps<PatternFiles> {
   return readPatternEntries(new ArchiveReader(bytes, 'crosslet-pattern'), pattern);
+}
+
+/** Adds the entries of the package `bytes` to `archive`, from which `readPatternEntries` reads them. */
+export function* copyPackageEntries(
+  archive: ArchiveWriter,
+  pattern: Pattern,
+  bytes: Uint8Array,
+): Steps<void> {
+  const source = new ArchiveReader(bytes, 'crosslet-pattern');
+  for (const name of Object.values(getEntryNames(pattern))) yield* archive.copyCompressed(name, source);
 }

@@ -2,11 +2,11 @@ import type { BackupRecords } from '@/api';
 import type { RecordChange } from '@/domain/records';
 
 import type { BackupContext } from '../context';
+import type { SnapshotFile } from './SyncJournal';
 import { isProjectChanged } from '../device/captureSnapshot';
 import { flushWrites } from '../device/deviceFiles';
 import { deleteFilesOf, prepareMerge } from '../device/mergeIntoDevice';
 import { createEmptySnapshot, isDescendant, parseSnapshot, type Snapshot } from '../formats/snapshot';
-import type { SnapshotFile } from './SyncJournal';
 
 /** Without a readable base, the result is empty, and a merge against it keeps everything from both sides. */
 export async function readBase({ journal }: BackupContext): Promise<Snapshot> {

@@ -1,9 +1,7 @@
 import { isApiError } from '@/api';
-import { runInSlices } from '@/formats/runInSlices';
 
 import type { BackupContext, Progress } from '../context';
-import { findPatternFiles } from '../device/deviceFiles';
-import { packPattern } from '../formats/patternPackage';
+import { loadPackage } from '../device/packageCache';
 import { serializeSnapshot, type Snapshot } from '../formats/snapshot';
 
 /** A request that timed out can still reach the server after later ones were sent. */
@@ -40,14 +38,14 @@ export async function pushSnapshot(
 }
 
 async function pushPatternFile(
-  { api, local, services, storage }: BackupContext,
+  context: BackupContext,
   patternId: string,
   signal: AbortSignal,
 ): Promise<FileProblem | null> {
+  const { api, local, services } = context;
   const pattern = local.getRecords().patterns[patternId];
-  const files = pattern && (await findPatternFiles(storage, pattern));
-  if (!files) return 'pattern-damaged';
-  const bytes = await runInSlices(packPattern(pattern, files), { signal });
+  const bytes = pattern && (await loadPackage(context, pattern, { signal }));
+  if (!bytes) return 'pattern-damaged';
   try {
     await api.backup.putFile(patternId, bytes, await services.crypto.computeSha256(bytes), { signal });
   } catch (error) {

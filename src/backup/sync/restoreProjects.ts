@@ -6,6 +6,7 @@ import { isBackupError } from '../BackupError';
 import type { BackupContext, Progress } from '../context';
 import { findPatternFiles, verifyPatternFiles } from '../device/deviceFiles';
 import { installProject, listMissingProjects } from '../device/installProject';
+import { cachePackage } from '../device/packageCache';
 import { unpackPattern } from '../formats/patternPackage';
 import type { Snapshot } from '../formats/snapshot';
 
@@ -29,6 +30,7 @@ async function restoreProject(
     const files = await runInSlices(unpackPattern(pattern, bytes), { signal });
     await verifyPatternFiles(context, pattern, project, files);
     await storage.charts.writeFiles(pattern.id, files);
+    await cachePackage(context, pattern.id, bytes);
   }
   await installProject(context, snapshot, project);
 }

@@ -3,25 +3,23 @@ import { applyRecordChanges, createEmptyRecords } from '@/domain/records';
 
 import { BackupError } from '../BackupError';
 import type { BackupContext } from '../context';
-import { flushWrites } from '../device/deviceFiles';
-import { prepareMerge } from '../device/mergeIntoDevice';
-import { parseSnapshot } from '../formats/snapshot';
 import { readBase } from './pullRevision';
 import { restoreProjects, type RestoreOptions } from './restoreProjects';
+import { flushWrites } from '../device/deviceFiles';
+import { prepareMerge } from '../device/mergeIntoDevice';
+import type { Snapshot } from '../formats/snapshot';
 
 /**
- * Returns the records of `revision` to how they were, as local edits. Call it right after a sync.
+ * Returns the records of `kept`, an earlier revision, to how they were, as local edits. Call it right after a sync.
  * It is a merge against the base, so it replaces only values that the latest revision holds: changes that are not
- * backed up survive it. So do the logs, and the records added since `revision`.
+ * backed up survive it. So do the logs, and the records added since `kept`.
  */
 export async function revertToRevision(
   context: BackupContext,
-  revision: number,
+  kept: Snapshot,
   options: RestoreOptions,
 ): Promise<void> {
-  const { api, queue, storage } = context;
-  const reply = await api.backup.getRecords({ revision }, { signal: options.signal });
-  const kept = parseSnapshot(reply?.snapshot);
+  const { queue, storage } = context;
   const base = await readBase(context);
   const keptRecords = listRecordChanges(createEmptyRecords(), { ...kept.records, logs: {} });
   const target = {
@@ -37,5 +35,5 @@ export async function revertToRevision(
   await flushWrites(storage);
   const failedCount = await restoreProjects(context, target, options);
   if (failedCount > 0)
-    throw new BackupError('damaged', `${failedCount} projects of revision=${revision} lack their files`);
+    throw new BackupError('damaged', `${failedCount} projects of the kept revision lack their files`);
 }

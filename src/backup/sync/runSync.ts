@@ -4,10 +4,10 @@ import type { RecordChange } from '@/domain/records';
 import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY } from '@/storage';
 
 import type { BackupContext, Progress } from '../context';
-import { captureSnapshot } from '../device/captureSnapshot';
 import { finishInterruptedMerge, healFromBase, pullRevision, readBase } from './pullRevision';
 import { pushPatternFiles, pushSnapshot, type FileProblem } from './pushSnapshot';
 import { restoreProjects } from './restoreProjects';
+import { captureSnapshot } from '../device/captureSnapshot';
 
 /** Each attempt after the first follows another device's revision, or the upload of missing files. */
 const MAX_ATTEMPT_COUNT = 6;

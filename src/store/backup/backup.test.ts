@@ -242,6 +242,17 @@ describe('kept revisions', () => {
     expect(await phone.listDoneStitches(project.id)).toEqual([0, 1, 3]);
   });
 
+  test('the oldest kept revision can be restored while changes are waiting', async () => {
+    const { account, phone, project } = await shareProject();
+    for (let count = 0; count < 29; count++) {
+      phone.dispatch(renameProject(project.id, `Name ${count}`));
+      await phone.sync();
+    }
+    await phone.mark(project.id, [2]);
+    await phone.dispatch(restoreBackupRevision(account.revisions[29].revision));
+    expect(phone.records.projects[project.id]).toMatchObject({ name: 'Robin', doneCount: 2 });
+  });
+
   test('restoring a revision offline is refused and changes nothing', async () => {
     const { account, phone, project } = await shareProject();
     await phone.mark(project.id, [2]);
