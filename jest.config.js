@@ -72,6 +72,8 @@ function createNativeProject(displayName, { watchPlugins: _watchPlugins, ...pres
     moduleNameMapper: {
       ...pathAliases,
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...preset.moduleNameMapper,
     },
     transformIgnorePatterns: [

@@ -5,7 +5,7 @@ import type { KeyValueStore } from '@/services';
 import type { WriteQueue } from './WriteQueue';
 
 const VALUE_VERSION = 1;
-const QUARANTINE_PREFIX = 'quarantine/';
+export const QUARANTINE_PREFIX = 'quarantine/';
 
 function decodeValue<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
   try {

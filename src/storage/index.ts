@@ -10,6 +10,7 @@ export { decodeChart, encodeChart } from './chartFile';
 export type { PatternFiles } from './ChartStore';
 export * from './paths';
 export { StorageError } from './StorageError';
+export { QUARANTINE_PREFIX } from './ValueStore';
 
 export interface Storage {
   charts: ChartStore;

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,10 +8,10 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { formatGoalAmount, getAmount, type DayTotal } from '@/domain/goals';
 import type { Goal } from '@/domain/records';
 import { formatCount } from '@/domain/text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 const FILL_DURATION_MS = 700;
-const SMALL_PHONE_HEIGHT = 700;
 
 interface TodayRingProps {
   goal: Goal;
@@ -24,8 +24,8 @@ export function TodayRing({ goal, total, streakDayCount }: TodayRingProps) {
   const { colors } = useTheme();
   const isReducedMotion = useReducedMotion();
   const isCompact = useIsCompactHeight();
-  const { height } = useWindowDimensions();
-  const size = isCompact ? 88 : height < SMALL_PHONE_HEIGHT ? 108 : 138;
+  const isShort = useIsShortWindow();
+  const size = isCompact ? 88 : isShort ? 108 : 138;
 
   const amount = getAmount(total, goal.type);
   const isMet = amount >= goal.target;

@@ -1,3 +1,0 @@
-import { CalculatorScreen } from './CalculatorScreen';
-
-export const calculatorStackScreens = { Calculator: CalculatorScreen };

@@ -1,3 +1,0 @@
-import { FinishedProjectsScreen } from './FinishedProjectsScreen';
-
-export const goalsStackScreens = { FinishedProjects: FinishedProjectsScreen };

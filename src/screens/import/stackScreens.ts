@@ -1,3 +1,0 @@
-import { ImportScreen } from './ImportScreen';
-
-export const importStackScreens = { Import: ImportScreen };

@@ -1,3 +1,0 @@
-import { ViewerScreen } from './ViewerScreen';
-
-export const viewerStackScreens = { Viewer: ViewerScreen };
