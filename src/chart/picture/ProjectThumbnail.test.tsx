@@ -45,10 +45,11 @@ it('replaces the thumbnail file when the progress changes', async () => {
 it('redraws a thumbnail only once its screen is focused again', async () => {
   const app = await renderThumbnail();
   await app.user.press(screen.getByRole('tab', { name: 'More' }));
-  app.services.files.readPaths.length = 0;
+
+  const listDirectory = jest.spyOn(app.services.files, 'list');
 
   await changeProgress(app);
-  expect(app.services.files.readPaths).toEqual([]);
+  expect(listDirectory).not.toHaveBeenCalled();
   await app.user.press(screen.getByRole('tab', { name: 'Projects' }));
 
   await waitFor(() => expect(listThumbnailPaths(app)).toEqual([expect.stringContaining('-1-5_')]));

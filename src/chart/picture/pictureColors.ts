@@ -13,7 +13,7 @@ export interface PictureColors {
 }
 
 /** The opacity of unstitched thread just after the first stitch, and from `FULL_FADE_FRACTION` done. */
-const INITIAL_OPACITY = 0.55;
+const INITIAL_OPACITY = 0.7;
 const FINAL_OPACITY = 0.3;
 const FULL_FADE_FRACTION = 0.3;
 

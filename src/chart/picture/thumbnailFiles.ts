@@ -12,6 +12,8 @@ const FILE_PREFIX = 'thumbnail-';
 const DRAWING_VERSION = 1;
 /** PNG encoding cannot be interrupted, and its duration grows with the pixel count. */
 const MAX_SIDE = 720;
+/** Lets a screen transition end first, and skips the cards that only scroll past. */
+const RENDER_DELAY_MS = 300;
 
 export interface Thumbnail {
   uri: string;
@@ -22,6 +24,10 @@ export interface Thumbnail {
 
 /** The end of each file store's queue. Thumbnails are drawn one at a time, so that one chart is in memory. */
 const queueTails = new WeakMap<FileStore, Promise<unknown>>();
+
+function delay(milliseconds: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+}
 
 /** Changes whenever the done mask does: by marking, a sync or a restore. */
 export function getThumbnailKey({ doneCount, lastStitchedAt }: Project): string {
@@ -71,7 +77,7 @@ function renderThumbnail(
 }
 
 /**
- * Resolves to the thumbnail for `key`, drawing it if its file does not exist, or to null if the project has changed.
+ * Resolves to the thumbnail for `key`, drawing it if its file does not exist, or to null if it is no longer needed.
  * Rejects if the project's files cannot be read or the thumbnail cannot be written.
  */
 export function loadThumbnail(
@@ -82,10 +88,12 @@ export function loadThumbnail(
   return async (dispatch, _getState, { services: { files } }) => {
     const existingThumbnail = await findThumbnail(files, projectId, key);
     if (existingThumbnail) return existingThumbnail;
+    await delay(RENDER_DELAY_MS);
+    if (signal.aborted) return null;
     const queueTail = queueTails.get(files) ?? Promise.resolve();
     const rendering = queueTail.then(() => dispatch(renderThumbnail(projectId, key, signal)));
     // Small charts render without yielding, so the pause lets a frame through between two of them.
-    const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+    const yieldToEventLoop = () => delay(0);
     queueTails.set(files, rendering.then(yieldToEventLoop, yieldToEventLoop));
     return rendering;
   };

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Chip, ChipRow } from '@/components/common';
@@ -58,6 +58,11 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
   const readOnlyIds = useFocusedSelector(selectReadOnlyProjectIds);
   const [status, setStatus] = useState<ProjectStatus>('active');
 
+  const listRef = useRef<FlashListRef<Project>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
+
   const isSearching = query !== '';
   const groups = useMemo(() => groupProjectsByStatus(projects), [projects]);
   const currentProject = useMemo(() => findCurrentProject(projects, readOnlyIds), [projects, readOnlyIds]);
@@ -114,8 +119,7 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
 
   return (
     <FlashList
-      // A new list starts at the top, where the best matches are.
-      key={isSearching ? 'search' : 'browse'}
+      ref={listRef}
       data={listedProjects}
       numColumns={columnCount}
       keyExtractor={(project) => project.id}

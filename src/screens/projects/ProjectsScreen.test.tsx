@@ -47,7 +47,7 @@ it('opens the Patterns tab from the Free patterns button', async () => {
 
   await user.press(getButton('Free patterns'));
 
-  expect(screen.getByRole('tab', { name: 'Patterns' })).toBeSelected();
+  expect(await screen.findByText('No patterns here yet')).toBeOnTheScreen();
 });
 
 describe('the list', () => {
