@@ -2,7 +2,6 @@ import { DEFAULT_FABRIC_COUNT } from '../fabric';
 import {
   getCoordinates,
   getThreadKey,
-  isStitchDone,
   processInBatches,
   STITCH_TYPE_BY_SHAPE,
   StitchShape,
@@ -86,7 +85,8 @@ function* measureRemainingWork({ stitches, threads }: Chart, doneMask: DoneMask)
   const { shapes, threadIndices } = stitches;
   yield* processInBatches(stitches.count, (start, end) => {
     for (let stitchIndex = start; stitchIndex < end; stitchIndex++) {
-      if (isStitchDone(doneMask, stitchIndex)) continue;
+      // `isStitchDone`, inlined: without a JIT compiler the call is a large part of the loop's cost.
+      if (doneMask[stitchIndex >>> 3] & (1 << (stitchIndex & 7))) continue;
       const shape = shapes[stitchIndex];
       const threadIndex = threadIndices[stitchIndex];
       const crossEquivalent = CROSS_EQUIVALENTS_BY_SHAPE[shape];

@@ -22,7 +22,7 @@ export const Bobbin = memo(function Bobbin({ rgb, height = 40 }: BobbinProps) {
   return (
     <View aria-hidden>
       <Svg width={height * ASPECT_RATIO} height={height} viewBox="0 0 30 38">
-        <Path d={CARD_PATH} fill={isDark ? colors.barMuted : colors.surface} stroke={colors.barMuted} />
+        <Path d={CARD_PATH} fill={isDark ? colors.borderStrong : colors.surface} stroke={colors.barMuted} />
         <Circle cx={15} cy={4.4} r={1.6} fill={isDark ? colors.surface : colors.barMuted} />
         <Rect x={2.5} y={8.5} width={25} height={21} rx={2.5} fill={color} stroke={colors.swatchOutline} />
         <Path

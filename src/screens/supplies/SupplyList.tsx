@@ -1,9 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, EmptyState } from '@/components/common';
 import { useBottomInset } from '@/components/layout';
 import { SPACING } from '@/constants/theme';
+
+/** In points. In a shorter window, an illustration would push the actions below the tab bar. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 /** A padded `FlashList` that returns to its top when `query` changes. */
 export function SupplyList<Item>({ query, ...listProps }: FlashListProps<Item> & { query?: string }) {
@@ -22,6 +26,11 @@ export function SupplyList<Item>({ query, ...listProps }: FlashListProps<Item> &
   );
 }
 
+export function SupplyEmptyState({ motif, icon, ...stateProps }: ComponentProps<typeof EmptyState>) {
+  const { height } = useWindowDimensions();
+  return <EmptyState isCompact {...(height >= MIN_ILLUSTRATED_HEIGHT && { motif, icon })} {...stateProps} />;
+}
+
 interface NoResultsProps {
   title: string;
   query: string;
@@ -30,8 +39,8 @@ interface NoResultsProps {
 
 export function NoResults({ title, query, onClear }: NoResultsProps) {
   return (
-    <EmptyState isCompact motif="magnifier" title={title} message={`Nothing matches “${query.trim()}”.`}>
+    <SupplyEmptyState motif="magnifier" title={title} message={`Nothing matches “${query.trim()}”.`}>
       <Button label="Show all" variant="secondary" onPress={onClear} />
-    </EmptyState>
+    </SupplyEmptyState>
   );
 }

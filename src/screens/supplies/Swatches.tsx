@@ -23,7 +23,8 @@ interface SwatchProps {
 
 function useSwatchColor({ colorName, rgb }: SwatchProps): string {
   const { colors } = useTheme();
-  return useMemo(() => rgb ?? approximateRgb(colorName), [colorName, rgb]) ?? colors.fabric;
+  const approximation = useMemo(() => approximateRgb(colorName), [colorName]);
+  return rgb ?? approximation ?? colors.fabric;
 }
 
 export function FabricSwatch({ size = 40, ...colorProps }: SwatchProps) {

@@ -1,6 +1,6 @@
-import { runInSlices } from '@/formats/runInSlices';
 import { deleteRecord, putRecord, type RecordChange } from '@/domain/records';
 import { addSkeins, listRequirements, type Requirement } from '@/domain/supplies';
+import { runInSlices } from '@/formats/runInSlices';
 
 import { readProjectSnapshot } from '../projects';
 import { saveRecords } from '../records';

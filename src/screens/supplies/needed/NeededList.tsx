@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, EmptyState, Skeleton, Text } from '@/components/common';
+import { Button, Card, Skeleton, Text } from '@/components/common';
 import { SPACING } from '@/constants/theme';
 import type { Project } from '@/domain/records';
 import {
@@ -18,7 +18,7 @@ import { ShoppingSummary } from './ShoppingSummary';
 import type { ProjectNeeds } from './useProjectNeeds';
 import { useRecordPurchases } from './useRecordPurchases';
 import { Bobbin } from '../Bobbin';
-import { NoResults, SupplyList } from '../SupplyList';
+import { NoResults, SupplyEmptyState, SupplyList } from '../SupplyList';
 import { CardSlice, SupplyRow, type RowPosition } from '../SupplyRow';
 import { BeadSwatch } from '../Swatches';
 
@@ -119,18 +119,17 @@ function NeedsStatus({ project, needs }: Pick<NeededListProps, 'project' | 'need
     const message = isFinished
       ? `Every stitch of ${project.name} is done.`
       : `You have everything for the rest of ${project.name}.`;
-    return <EmptyState isCompact motif="heart" title="Nothing to buy" message={message} />;
+    return <SupplyEmptyState motif="heart" title="Nothing to buy" message={message} />;
   }
   if (needs.hasFailed) {
     return (
-      <EmptyState
-        isCompact
+      <SupplyEmptyState
         icon="alert-circle-outline"
         title="This chart could not be read"
         message="Your supplies are safe. If it happens again, open the project to see what can be done."
       >
         <Button label="Try again" variant="secondary" onPress={needs.retry} />
-      </EmptyState>
+      </SupplyEmptyState>
     );
   }
   return (

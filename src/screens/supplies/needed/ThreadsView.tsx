@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, IconButton } from '@/components/common';
+import { Chip, IconButton } from '@/components/common';
 import { SPACING } from '@/constants/theme';
 import { findCurrentProject } from '@/domain/projects';
 import { joinDetails } from '@/domain/supplies';
@@ -13,18 +13,6 @@ import { NeededList } from './NeededList';
 import { ProjectChooser } from './ProjectChooser';
 import { useProjectNeeds } from './useProjectNeeds';
 import { OrganizerList } from '../organizers/OrganizerList';
-
-const MAX_CHIP_NAME_LENGTH = 20;
-
-/** A chip would otherwise truncate its end, where the count is. */
-function shortenName(name: string): string {
-  const characters = Array.from(name);
-  if (characters.length <= MAX_CHIP_NAME_LENGTH) return name;
-  return `${characters
-    .slice(0, MAX_CHIP_NAME_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
-}
 
 interface ThreadsViewProps {
   neededForProjectId: string | undefined;
@@ -53,19 +41,20 @@ export function ThreadsView({ neededForProjectId, onFilterChange, ...searchProps
 
   const filters = project && (
     <View style={styles.filters}>
-      <ChipRow style={styles.chips}>
-        <Chip label="All" isSelected={!isFiltered} onPress={() => onFilterChange(undefined)} />
-        <Chip
-          label={joinDetails([`Needed for ${shortenName(project.name)}`, needs.shortages?.length.toString()])}
-          isSelected={isFiltered}
-          onPress={() => onFilterChange(project.id)}
-        />
-      </ChipRow>
+      <Chip label="All" isSelected={!isFiltered} onPress={() => onFilterChange(undefined)} />
+      <Chip
+        label={joinDetails([`Needed for ${project.name}`, needs.shortages?.length.toString()])}
+        isSelected={isFiltered}
+        onPress={() => onFilterChange(project.id)}
+        style={styles.projectChip}
+      />
+
       {projects.length > 1 && (
         <IconButton
           icon="swap-horizontal"
           accessibilityLabel="Another project"
           onPress={() => setIsChooserOpen(true)}
+          style={styles.chooserButton}
         />
       )}
     </View>
@@ -93,6 +82,7 @@ export function ThreadsView({ neededForProjectId, onFilterChange, ...searchProps
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs },
-  chips: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
+  filters: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.xs },
+  projectChip: { flexShrink: 1 },
+  chooserButton: { marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, EmptyState } from '@/components/common';
+import { Banner, Button } from '@/components/common';
 import { FREE_ORGANIZER_ITEM_COUNT } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { searchEntries, type SupplyCollection } from '@/domain/supplies';
@@ -12,7 +12,7 @@ import { selectReadOnlySupplyIds, selectSupplyIndex } from '@/store/supplies';
 
 import { ORGANIZERS } from './organizerConfig';
 import { ORGANIZER_ROWS } from './OrganizerRows';
-import { NoResults, SupplyList } from '../SupplyList';
+import { NoResults, SupplyEmptyState, SupplyList } from '../SupplyList';
 import { getRowPosition } from '../SupplyRow';
 
 interface OrganizerListProps {
@@ -62,7 +62,7 @@ function EmptyOrganizer({ collection }: { collection: SupplyCollection }) {
   const navigation = useAppNavigation();
   const { motif, emptyMessage, addLabel, openForm } = ORGANIZERS[collection];
   return (
-    <EmptyState isCompact motif={motif} title={`No ${collection} yet`} message={emptyMessage}>
+    <SupplyEmptyState motif={motif} title={`No ${collection} yet`} message={emptyMessage}>
       <Button label={addLabel} icon="add" onPress={() => openForm(navigation)} />
       {collection === 'threads' && (
         <Button
@@ -72,7 +72,7 @@ function EmptyOrganizer({ collection }: { collection: SupplyCollection }) {
           onPress={() => navigation.navigate('AddThreads')}
         />
       )}
-    </EmptyState>
+    </SupplyEmptyState>
   );
 }
 

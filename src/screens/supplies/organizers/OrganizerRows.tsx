@@ -25,6 +25,7 @@ import { CardSlice, SupplyRow, type RowPosition, type SupplyRowProps } from '../
 import { BeadSwatch, FabricSwatch } from '../Swatches';
 import { useSupplyChanges } from '../useSupplyChanges';
 
+const NO_BREAK_SPACE = '\u00a0';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface RowProps extends RowPosition {
@@ -107,13 +108,14 @@ function FabricRow(props: RowProps) {
   const unit = useAppSelector((state) => state.settings.unit);
   if (!fabric) return null;
   const stockText = formatQuantity(fabric.quantity, 'piece');
+  const sizeText = formatSize(getFabricSize(fabric), unit).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <OrganizerRow
       {...props}
       collection="fabrics"
       picture={<FabricSwatch colorName={fabric.color} />}
       title={describeFabric(fabric)}
-      subtitle={joinDetails([fabric.color, formatSize(getFabricSize(fabric), unit)])}
+      subtitle={joinDetails([fabric.color, sizeText])}
       stockText={stockText}
       trailing={<StockBadge text={stockText} isInStock={fabric.quantity > 0} />}
     />
