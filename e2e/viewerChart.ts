@@ -1,7 +1,8 @@
-import type { Phone } from './support/Phone';
-import type { Point } from './support/touch';
 import { getInitialViewport, toViewPoint } from '@/chart/viewport';
 import type { Project } from '@/domain/records';
+
+import type { Phone } from './support/Phone';
+import type { Point } from './support/touch';
 
 /** Returns the record of the device's first project. */
 export function readProject({ page }: Phone): Promise<Project> {

@@ -70,14 +70,18 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
   /** Whether the current touch has had a second finger. */
   const isMultiTouch = useSharedValue(false);
   const pinchFocus = useSharedValue<ViewPoint>({ x: 0, y: 0 });
-  const dragStart = useSharedValue<ChartPoint>({ x: 0, y: 0 });
+  /** Null if the finger landed on a ruler or the minimap. */
+  const dragStart = useSharedValue<ChartPoint | null>(null);
 
   return useMemo(() => {
     const { onTap, onLongPress, onStrokeStart, onStrokeMove, onStrokeEnd, onAreaSelect, onViewportSettle } =
       handlers;
 
-    const locate = ({ x, y }: ViewPoint): ChartPoint => {
+    // A finger can leave the view during a drag, and must not mark the cells that are out of sight.
+    const locate = (point: ViewPoint): ChartPoint => {
       'worklet';
+      const x = Math.max(LEFT_RULER_WIDTH, Math.min(viewSize.width, point.x));
+      const y = Math.max(TOP_RULER_HEIGHT, Math.min(viewSize.height, point.y));
       return toChartPoint(viewport.get(), viewSize, { x, y });
     };
     const moveTo = (target: Viewport): void => {
@@ -160,22 +164,25 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
       .enabled(dragAction !== 'pan')
       .maxPointers(1)
       .minDistance(DRAG_THRESHOLD)
-      .onBegin((event) => dragStart.set(locate(event)))
+      .onBegin((event) => dragStart.set(isOnChart(event) ? locate(event) : null))
       .onStart((event) => {
-        if (dragAction !== 'stroke' || isMultiTouch.get()) return;
-        scheduleOnRN(onStrokeStart, dragStart.get());
+        const start = dragStart.get();
+        if (!start || dragAction !== 'stroke' || isMultiTouch.get()) return;
+        scheduleOnRN(onStrokeStart, start);
         scheduleOnRN(onStrokeMove, locate(event));
       })
       .onUpdate((event) => {
-        if (isMultiTouch.get()) return;
+        const start = dragStart.get();
+        if (!start || isMultiTouch.get()) return;
         if (dragAction === 'stroke') scheduleOnRN(onStrokeMove, locate(event));
-        else draggedArea.set(getAreaBetween(dragStart.get(), locate(event)));
+        else draggedArea.set(getAreaBetween(start, locate(event)));
       })
       .onEnd((event, isSuccessful) => {
-        const isCancelled = !isSuccessful || isMultiTouch.get();
+        const start = dragStart.get();
+        const isCancelled = !start || !isSuccessful || isMultiTouch.get();
         draggedArea.set(null);
         if (dragAction === 'select') {
-          if (!isCancelled) scheduleOnRN(onAreaSelect, getAreaBetween(dragStart.get(), locate(event)));
+          if (!isCancelled) scheduleOnRN(onAreaSelect, getAreaBetween(start, locate(event)));
           return;
         }
         if (!isCancelled) scheduleOnRN(onStrokeMove, locate(event));

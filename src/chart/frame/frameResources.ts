@@ -5,6 +5,7 @@ import { findFirstGridStitch, type Chart } from '@/domain/pattern';
 import { getNearestCell, getStitchCenter } from '@/domain/progress';
 
 import { createFillPaint, createStrokePaint } from '../paints';
+import { getPictureColors } from '../picture/pictureColors';
 import { createImage, toPixel } from '../pixels';
 import type { ChartTypefaces } from '../useChartTypefaces';
 import type { Size } from '../viewport';
@@ -97,7 +98,7 @@ export function createFrameResources(
       selectionOutline: createStrokePaint(colors.accent, 3),
       minimapCard: createFillPaint(colors.surface),
       minimapBorder: createStrokePaint(colors.border, 1),
-      minimapFabric: createFillPaint(colors.fabric),
+      minimapFabric: createFillPaint(getPictureColors(chart, 1).fabricRgb),
       minimapWindowHalo: createStrokePaint(colors.surface, 3),
       minimapWindow: createStrokePaint(colors.accent, 1.5),
     },

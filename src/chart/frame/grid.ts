@@ -110,6 +110,7 @@ export function drawRulers(
     );
   };
   const drawCenterMark = (x: number, y: number, degrees: number): void => {
+    if (x < LEFT_RULER_WIDTH || y < TOP_RULER_HEIGHT) return;
     canvas.save();
     canvas.translate(x, y);
     canvas.rotate(degrees, 0, 0);

@@ -18,6 +18,8 @@ export const FLAGS_BY_SHAPE = [
   OPAQUE | BACKSLASH_FLAG,
 ];
 
+/** Separates neighboring crosses, which otherwise join into a lattice. */
+const LEG_SCALE = 0.92;
 const { legs, legWidth, outline } = GRID_GEOMETRIES[StitchShape.HalfBackslash];
 
 /**
@@ -28,8 +30,8 @@ const CELL_SHADER_SOURCE = `
 uniform shader cells;
 uniform float pixelSize;
 
-const float LEG_EXTENT = ${(0.5 - legs[0]).toFixed(4)};
-const float LEG_RADIUS = ${(legWidth / 2).toFixed(4)};
+const float LEG_EXTENT = ${((0.5 - legs[0]) * LEG_SCALE).toFixed(4)};
+const float LEG_RADIUS = ${((legWidth / 2) * LEG_SCALE).toFixed(4)};
 const float BAND_EXTENT = ${outline[2].toFixed(4)};
 
 // Composites the leg from the top left to the bottom right over "below". "point" is relative to the cell center.

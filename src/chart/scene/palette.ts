@@ -64,9 +64,9 @@ function getUndoneColors(rgb: string, threadIndex: number, appearance: ChartAppe
     const ink = getContrastRatio(rgb, background) < MIN_FILL_CONTRAST ? colors.borderStrong : null;
     return { fill: rgb, overviewFill: getVisibleFill(rgb), ink, ...lineColors };
   }
-  const tint = mixColors(rgb, background, 0.42);
+  const tint = getVisibleFill(mixColors(rgb, background, 0.42));
   const fill = chartStyle === 'symbols' ? mixColors(background, colors.text, 0.05) : tint;
-  return { fill, overviewFill: getVisibleFill(tint), ink: getContrastingInk(fill), ...lineColors };
+  return { fill, overviewFill: tint, ink: getContrastingInk(fill), ...lineColors };
 }
 
 /** Indexed like `threads`. */

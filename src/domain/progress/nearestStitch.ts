@@ -1,5 +1,5 @@
 import { findFirstGridStitch, isStitchDone } from '../pattern';
-import type { ChartPoint } from './cellArea';
+import { expandArea, getCellArea, type ChartPoint } from './cellArea';
 import { getNearestCell, matchesFilter, type IndexedStitches, type StitchFilter } from './stitchQuery';
 
 /** Returns the index of the undone stitch nearest to `origin` that is not in `excludedIndices`, or null. */
@@ -21,18 +21,22 @@ export function findNearestUndoneStitch(
     return Math.hypot((cell % table.width) + 0.5 - origin.x, Math.floor(cell / table.width) + 0.5 - origin.y);
   };
 
+  const considerStitch = (stitchIndex: number): void => {
+    if (!matchesFilter(table, filter, stitchIndex) || isStitchDone(mask, stitchIndex)) return;
+    const distance = measureDistance(stitchIndex);
+    if (distance >= nearestDistance || excludedIndices.has(stitchIndex)) return;
+    nearestDistance = distance;
+    nearestIndex = stitchIndex;
+  };
+
   const searchRange = (start: number, end: number): void => {
+    const { threadIndices } = table;
+    const { threadIndex } = filter;
+    // Most stitches are rejected here without a function call. A full byte skips its 8 stitches at once.
     for (let stitchIndex = start; stitchIndex < end; stitchIndex++) {
-      if (mask[stitchIndex >>> 3] === 0xff) {
-        // All 8 stitches of this byte are done: continue at the next byte.
-        stitchIndex |= 7;
-        continue;
-      }
-      if (!matchesFilter(table, filter, stitchIndex) || isStitchDone(mask, stitchIndex)) continue;
-      const distance = measureDistance(stitchIndex);
-      if (distance >= nearestDistance || excludedIndices.has(stitchIndex)) continue;
-      nearestDistance = distance;
-      nearestIndex = stitchIndex;
+      if (mask[stitchIndex >>> 3] === 0xff) stitchIndex |= 7;
+      else if (threadIndex === null || threadIndices[stitchIndex] === threadIndex)
+        considerStitch(stitchIndex);
     }
   };
 
@@ -50,6 +54,8 @@ export function findNearestUndoneStitch(
     searchRow(originRow - rowOffset);
     searchRow(originRow + rowOffset);
   }
-  searchRange(table.gridCount, table.count);
+  if (nearestDistance === Infinity) searchRange(table.gridCount, table.count);
+  else
+    freeStitches.listIntersecting(expandArea(getCellArea(origin), nearestDistance)).forEach(considerStitch);
   return nearestIndex;
 }

@@ -14,6 +14,7 @@ import {
   openProject,
   panChart,
   pinchChart,
+  pressControl,
   tapCell,
   tapChart,
   touchDown,
@@ -21,16 +22,12 @@ import {
 
 const SQUARE = buildChart(Array(12).fill('aaaaaabbbbbb'));
 
-function press(name, role = 'button') {
-  return actOnChart(() => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 describe('tapping', () => {
   test('acceptance 4: tapping 10 cells and then Undo leaves 9 done and 9 in today’s log', async () => {
     const { app } = await renderViewer(SQUARE);
     for (let x = 0; x < 10; x++) await tapCell(x, 5);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('9 of 144 · 9 today')).toBeOnTheScreen();
     expect(selectTodayProgress(app.runtime.store.getState()).total.stitches).toBe(9);
@@ -59,9 +56,9 @@ describe('tapping', () => {
   test('Redo marks the undone stitch again', async () => {
     const { getProject } = await renderViewer(SQUARE);
     await tapCell(3, 5);
-    await press('Undo');
+    await pressControl('Undo');
 
-    await press('Redo');
+    await pressControl('Redo');
 
     expect(getProject().doneCount).toBe(1);
   });
@@ -118,7 +115,7 @@ describe('tapping', () => {
 describe('the Drag tool', () => {
   test('a drag with one movement marks every cell on its way', async () => {
     const { getProject } = await renderViewer(SQUARE);
-    await press('Drag');
+    await pressControl('Drag');
 
     await dragOverChart([0.5, 5.5], [11.5, 5.5]);
 
@@ -128,27 +125,36 @@ describe('the Drag tool', () => {
   test('a drag is one undo step', async () => {
     const { getProject } = await renderViewer(SQUARE);
     await tapCell(0, 8);
-    await press('Drag');
+    await pressControl('Drag');
     await dragOverChart([0.5, 5.5], [11.5, 5.5]);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getProject().doneCount).toBe(1);
   });
 
   test('a drag that a second finger interrupts leaves no marks', async () => {
     await renderViewer(SQUARE);
-    await press('Drag');
+    await pressControl('Drag');
 
     await dragOverChart([0.5, 5.5], [3.5, 5.5], State.CANCELLED);
 
     expect(screen.getByText('0 of 144 · 0 today')).toBeOnTheScreen();
   });
 
+  test('a drag that leaves the view marks no cell out of sight', async () => {
+    const { getProject } = await renderViewer(SQUARE, { lastViewport: { x: 6, y: 6, zoom: 8 } });
+    await pressControl('Drag');
+
+    await dragOverChart([6.5, 6.5], [11.5, 6.5]);
+
+    expect(getProject().doneCount).toBe(2);
+  });
+
   test('Box marks the rectangle between the ends of the drag', async () => {
     const { getProject } = await renderViewer(SQUARE);
-    await press('Drag');
-    await press('Box', 'radio');
+    await pressControl('Drag');
+    await pressControl('Box', 'radio');
 
     await dragOverChart([4.5, 6.5], [1.5, 4.5]);
 
@@ -157,8 +163,8 @@ describe('the Drag tool', () => {
 
   test('10 × 10 marks the tapped block', async () => {
     const { getProject } = await renderViewer(SQUARE);
-    await press('Drag');
-    await press('10 × 10', 'radio');
+    await pressControl('Drag');
+    await pressControl('10 × 10', 'radio');
 
     await tapCell(4, 4);
 
@@ -178,8 +184,8 @@ describe('highlighting', () => {
 
   test('a drag marks only the highlighted thread', async () => {
     await renderViewer(SQUARE);
-    await press(/^Highlight DMC 666/);
-    await press('Drag');
+    await pressControl(/^Highlight DMC 666/);
+    await pressControl('Drag');
 
     await dragOverChart([0.5, 5.5], [11.5, 5.5]);
 
@@ -189,7 +195,7 @@ describe('highlighting', () => {
 
   test('a tap on a dimmed stitch says why it was not marked', async () => {
     const { getProject } = await renderViewer(SQUARE);
-    await press(/^Highlight DMC 666/);
+    await pressControl(/^Highlight DMC 666/);
 
     await tapCell(1, 5);
 
@@ -207,8 +213,8 @@ describe('milestones', () => {
     expect(screen.getByRole('header', { name: 'You finished it!' })).toBeOnTheScreen();
     expect(await screen.findByLabelText('Your piece as stitched so far')).toBeOnTheScreen();
     expect(getProject().status).toBe('completed');
-    await press('Back to projects');
-    await press(/^Completed/);
+    await pressControl('Back to projects');
+    await pressControl(/^Completed/);
     expect(screen.getByRole('button', { name: new RegExp(`^${PROJECT_NAME},`) })).toBeOnTheScreen();
   });
 
@@ -216,7 +222,7 @@ describe('milestones', () => {
     const { app } = await renderViewer(buildChart(['aab']), { doneCount: 2 });
     await tapCell(2, 0);
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(app.services.sharing.sharedFiles.map((file) => file.name)).toEqual(['Robin.png']);
   });
@@ -224,7 +230,7 @@ describe('milestones', () => {
   test('unmarking a stitch of a completed project makes it active again', async () => {
     const { getProject } = await renderViewer(buildChart(['aab']), { doneCount: 2 });
     await tapCell(2, 0);
-    await press('Close');
+    await pressControl('Close');
 
     await tapCell(0, 0);
 
@@ -271,7 +277,7 @@ describe('a mask that sync replaces', () => {
     await tapCell(0, 0);
     await act(() => app.runtime.storage.masks.replace(getProject().id, Uint8Array.of(0b0111)));
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await app.runtime.storage.masks.open(getProject())).toEqual(Uint8Array.of(0b0110));
   });

@@ -33,7 +33,7 @@ function FallingCross({ index, progress }: { index: number; progress: SharedValu
   const { width, height } = useWindowDimensions();
   // Multiples of an irrational number, modulo 1, spread evenly and show no pattern.
   const left = ((index * Math.SQRT2) % 1) * width;
-  const delay = ((index * Math.E) % 1) * 0.45;
+  const delay = ((index * index * Math.E) % 1) * 0.45;
   const animatedStyle = useAnimatedStyle(() => {
     const fraction = Math.max(0, Math.min(1, (progress.get() - delay) / 0.55));
     return {
