@@ -22,7 +22,6 @@ export function usePremiumGate(): PremiumGate {
     (feature: PremiumFeature) =>
       new Promise<boolean>((resolve) => {
         const unsubscribe = navigation.addListener('focus', () => {
-          if (navigation.getState().routes.some((route) => route.name === 'Paywall')) return;
           unsubscribe();
           resolve(selectIsPremium(store.getState()));
         });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,6 +45,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const { billing } = useDependencies().services;
   const toast = useToast();
   const haptics = useHaptics();
+  const isFocused = useIsFocused();
   const isPremium = useAppSelector(selectIsPremium);
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
@@ -52,11 +54,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   // A purchase, a restore and a late approval all end here.
   useEffect(() => {
-    if (!isPremium) return;
+    if (!isPremium || !isFocused) return;
     haptics.playSuccess();
     toast.show({ tone: 'success', message: 'Premium is unlocked. Happy stitching!' });
     navigation.goBack();
-  }, [haptics, isPremium, navigation, toast]);
+  }, [haptics, isFocused, isPremium, navigation, toast]);
 
   const plan = plans.data?.find(({ id }) => id === planId) ?? plans.data?.[0];
   const outcome = purchase.isError ? 'failed' : purchase.data;
