@@ -64,6 +64,7 @@ export class TagRun implements ElementAttributes {
  * spelled differently ends the run and goes to the scanner, so the result does not depend on this class.
  */
 export class TagRunReader {
+  private layout: Layout | undefined;
   private windowBytes = MIN_WINDOW_BYTES;
   private skippedElementCount = 0;
   private remainingSkipCount = 0;
@@ -85,7 +86,8 @@ export class TagRunReader {
     const text = this.source
       .decode(scanner.tagStart, scanner.tagStart + this.windowBytes)
       .replaceAll(',', '.');
-    const layout = this.createLayout(text);
+    if (!this.layout || text.search(this.layout.pattern) !== 0) this.layout = this.createLayout(text);
+    const { layout } = this;
     // Each match ends before a `<`, so the first `<` starts the text that was not replaced.
     const replaced = layout ? text.replace(layout.pattern, layout.replacement) : text;
     const rowsEnd = replaced.indexOf('<');
