@@ -26,8 +26,13 @@ export class MemoryCatalog {
     this.items.delete(id);
   }
 
-  listEntries({ collection, format, page = 1, q = '' }: CatalogQuery): CatalogPage {
-    const matches = filterEntries(this.listAllEntries(), { searchText: q, collectionId: collection, format });
+  listEntries({ collection, difficulty, format, page = 1, q = '' }: CatalogQuery): CatalogPage {
+    const matches = filterEntries(this.listAllEntries(), {
+      searchText: q,
+      collectionId: collection,
+      difficulty,
+      format,
+    });
     const start = (page - 1) * this.pageSize;
     const end = start + this.pageSize;
     if (page > 1 && start >= matches.length) throw new ApiError('not_found', `No catalog page=${page}`);

@@ -1,4 +1,5 @@
-import type { CatalogCollection, CatalogEntry, CatalogSnapshot } from './schemas';
+import { filterEntries, type CatalogFacets } from './filter';
+import type { CatalogEntry, CatalogSnapshot } from './schemas';
 
 const FEATURED_ROW_COUNT = 2;
 const MAX_CAROUSEL_ENTRY_COUNT = 8;
@@ -9,8 +10,8 @@ export interface CarouselRow {
   key: string;
   title: string;
   entries: CatalogEntry[];
-  /** The collection that `entries` come from, if they share one. */
-  collection?: CatalogCollection;
+  /** Selects every entry of the kind that `entries` is a sample of. */
+  facets: CatalogFacets;
 }
 
 /** One full-width item of the catalog list. */
@@ -31,24 +32,25 @@ export function buildGridRows(entries: readonly CatalogEntry[], columnCount: num
   return rows;
 }
 
+function buildCarouselRow(
+  key: string,
+  title: string,
+  facets: CatalogFacets,
+  candidates: readonly CatalogEntry[],
+): CarouselRow {
+  const entries = filterEntries(candidates, { ...facets, searchText: '' }).slice(0, MAX_CAROUSEL_ENTRY_COUNT);
+  return { kind: 'carousel', key, title, entries, facets };
+}
+
 /** Returns a carousel of the smallest beginner patterns and one per collection, omitting the empty ones. */
 export function buildCarouselRows({ collections, entries }: CatalogSnapshot): CarouselRow[] {
-  const beginnerEntries = entries
-    .filter((entry) => entry.difficulty === 'beginner')
-    .sort((first, second) => first.stitchCount - second.stitchCount);
-  const rows: CarouselRow[] = [
-    { kind: 'carousel', key: 'beginner', title: 'Easy first projects', entries: beginnerEntries },
-    ...collections.map((collection) => ({
-      kind: 'carousel' as const,
-      key: `collection/${collection.id}`,
-      title: collection.title,
-      entries: entries.filter((entry) => entry.collection.id === collection.id),
-      collection,
-    })),
-  ];
-  return rows
-    .filter((row) => row.entries.length > 0)
-    .map((row) => ({ ...row, entries: row.entries.slice(0, MAX_CAROUSEL_ENTRY_COUNT) }));
+  const smallestFirst = [...entries].sort((first, second) => first.stitchCount - second.stitchCount);
+  return [
+    buildCarouselRow('beginner', 'Easy first projects', { difficulty: 'beginner' }, smallestFirst),
+    ...collections.map(({ id, title }) =>
+      buildCarouselRow(`collection/${id}`, title, { collectionId: id }, entries),
+    ),
+  ].filter((row) => row.entries.length > 0);
 }
 
 /** Lays out the unfiltered catalog: its first entries, the carousels, then the remaining entries. */

@@ -4,11 +4,15 @@ import type { CatalogEntry, CatalogFormat } from './schemas';
 /** The server rejects a longer `q`. In code points. */
 const MAX_SEARCH_LENGTH = 200;
 
-export interface CatalogFilter {
+export interface CatalogFacets {
+  collectionId?: string;
+  difficulty?: CatalogEntry['difficulty'];
+  format?: CatalogFormat;
+}
+
+export interface CatalogFilter extends CatalogFacets {
   /** A result of `toSearchText`. */
   searchText: string;
-  collectionId?: string;
-  format?: CatalogFormat;
 }
 
 /** An English plural ending after at least three letters: `popp|ies`, `fox|es`, `bird|s`. */
@@ -21,23 +25,24 @@ export function toSearchText(typedText: string): string {
   return Array.from(text).slice(0, MAX_SEARCH_LENGTH).join('');
 }
 
-export function isFilterEmpty({ searchText, collectionId, format }: CatalogFilter): boolean {
-  return !searchText && !collectionId && !format;
+export function hasFacets({ collectionId, difficulty, format }: CatalogFacets): boolean {
+  return Boolean(collectionId ?? difficulty ?? format);
 }
 
-/** Applies the server's rule: every word of `searchText` occurs in the title or the tags. */
+/** Applies the server's rule: every word of `searchText` occurs in the title, the tags or the collection's id. */
 export function filterEntries(
   entries: readonly CatalogEntry[],
-  { searchText, collectionId, format }: CatalogFilter,
+  { searchText, collectionId, difficulty, format }: CatalogFilter,
 ): CatalogEntry[] {
   const words = normalizeSearchText(searchText).split(' ');
-  const containsWords = ({ title, tags }: CatalogEntry): boolean => {
-    const text = normalizeSearchText([title, ...tags].join(' '));
+  const containsWords = ({ title, tags, collection }: CatalogEntry): boolean => {
+    const text = normalizeSearchText([title, ...tags, collection.id].join(' '));
     return words.every((word) => text.includes(word));
   };
   return entries.filter(
     (entry) =>
       (!collectionId || entry.collection.id === collectionId) &&
+      (!difficulty || entry.difficulty === difficulty) &&
       (!format || entry.format === format) &&
       (!searchText || containsWords(entry)),
   );

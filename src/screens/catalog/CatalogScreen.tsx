@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SearchField, Text } from '@/components/common';
@@ -8,10 +8,12 @@ import {
   buildCarouselRows,
   buildGridRows,
   buildHomeRows,
-  isFilterEmpty,
-  type CatalogFormat,
+  hasFacets,
+  type CarouselRow,
+  type CatalogFacets,
 } from '@/domain/catalog';
 import { formatQuantity } from '@/domain/text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { NoEntries, NoMatches } from './CatalogStates';
 import { EntryListView } from './EntryListView';
@@ -21,13 +23,13 @@ import { useCachedSnapshot, useSnapshotRefresh } from './queries/useSnapshot';
 import { useSearchText } from './useSearchText';
 
 export function CatalogScreen() {
+  const navigation = useAppNavigation();
   const columnCount = useColumnCount();
   const [typedText, setTypedText] = useState('');
-  const [collectionId, setCollectionId] = useState<string>();
-  const [format, setFormat] = useState<CatalogFormat>();
+  const [facets, setFacets] = useState<CatalogFacets>({});
   const searchText = useSearchText(typedText);
-  const filter = useMemo(() => ({ searchText, collectionId, format }), [collectionId, format, searchText]);
-  const isHome = isFilterEmpty(filter);
+  const filter = useMemo(() => ({ ...facets, searchText }), [facets, searchText]);
+  const isHome = searchText === '' && !hasFacets(facets);
 
   const list = useEntryList(filter);
   const { data: snapshot } = useCachedSnapshot();
@@ -44,9 +46,17 @@ export function CatalogScreen() {
 
   function clearFilter(): void {
     setTypedText('');
-    setCollectionId(undefined);
-    setFormat(undefined);
+    setFacets({});
   }
+
+  const showAll = useCallback(
+    ({ title, facets: rowFacets }: CarouselRow) => {
+      const { collectionId } = rowFacets;
+      if (collectionId) navigation.navigate('CatalogCollection', { collectionId, title });
+      else setFacets(rowFacets);
+    },
+    [navigation],
+  );
 
   return (
     <Screen
@@ -66,15 +76,10 @@ export function CatalogScreen() {
         list={list}
         rows={rows}
         filter={filter}
+        onSeeAll={showAll}
         header={
           <>
-            <FilterChips
-              collections={snapshot?.collections ?? []}
-              collectionId={collectionId}
-              format={format}
-              onCollectionChange={setCollectionId}
-              onFormatChange={setFormat}
-            />
+            <FilterChips collections={snapshot?.collections ?? []} facets={facets} onChange={setFacets} />
             {!isHome && list.totalCount > 0 && (
               <Text variant="section" accessibilityRole="header" aria-live="polite" style={styles.count}>
                 {formatQuantity(list.totalCount, 'pattern')}
@@ -86,7 +91,7 @@ export function CatalogScreen() {
           isHome ? (
             <NoEntries />
           ) : (
-            <NoMatches searchText={searchText} isCacheOnly={list.failure !== null} onShowAll={clearFilter} />
+            <NoMatches filter={filter} isCacheOnly={list.failure !== null} onShowAll={clearFilter} />
           )
         }
       />

@@ -1,4 +1,5 @@
 import { Banner, Button, EmptyState } from '@/components/common';
+import { hasFacets, type CatalogFilter } from '@/domain/catalog';
 
 import type { CatalogFailure } from './queries/useRecovery';
 
@@ -11,11 +12,7 @@ interface FailureProps {
 export function FailureBanner({ failure, onRetry }: FailureProps) {
   if (failure === 'offline') {
     return (
-      <Banner
-        tone="offline"
-        title="You’re offline"
-        message="Showing saved patterns. Downloads need a connection."
-      />
+      <Banner tone="offline" title="You’re offline" message="Browsing the patterns saved on this device." />
     );
   }
   return (
@@ -46,15 +43,15 @@ export function FailureState({ failure, isRetrying, onRetry }: FailureProps & { 
 }
 
 interface NoMatchesProps {
-  searchText: string;
+  filter: CatalogFilter;
   isCacheOnly: boolean;
   onShowAll: () => void;
 }
 
-export function NoMatches({ searchText, isCacheOnly, onShowAll }: NoMatchesProps) {
-  const advice = searchText
-    ? 'Try another word, such as bird, rose or star.'
-    : 'Try another collection or format.';
+export function NoMatches({ filter, isCacheOnly, onShowAll }: NoMatchesProps) {
+  const advice = hasFacets(filter)
+    ? 'Try it with fewer filters.'
+    : 'Try another word, such as bird, rose or star.';
   return (
     <EmptyState
       isCompact

@@ -5,7 +5,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common';
 import { useBottomInset, useColumnCount } from '@/components/layout';
 import { SPACING } from '@/constants/theme';
-import type { CatalogFilter, CatalogRow } from '@/domain/catalog';
+import type { CarouselRow, CatalogFilter, CatalogRow } from '@/domain/catalog';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FailureBanner, FailureState } from './CatalogStates';
@@ -25,10 +25,11 @@ interface EntryListViewProps {
   header: ReactNode;
   /** Shown if the list has loaded and has no entries. */
   emptyState: ReactElement;
+  onSeeAll?: (row: CarouselRow) => void;
 }
 
 /** The endless list of the Patterns tab and of a collection, with its loading and failure states. */
-export function EntryListView({ list, rows, filter, header, emptyState }: EntryListViewProps) {
+export function EntryListView({ list, rows, filter, header, emptyState, onSeeAll }: EntryListViewProps) {
   const { colors } = useTheme();
   const columnCount = useColumnCount();
   const paddingBottom = useBottomInset();
@@ -49,10 +50,10 @@ export function EntryListView({ list, rows, filter, header, emptyState }: EntryL
   const renderRow = useCallback(
     ({ item: row }: { item: CatalogRow }) => {
       if (row.kind === 'heading') return <RowHeading title={row.title} />;
-      if (row.kind === 'carousel') return <Carousel row={row} />;
+      if (row.kind === 'carousel') return <Carousel row={row} onSeeAll={() => onSeeAll?.(row)} />;
       return <GridRow entries={row.entries} columnCount={columnCount} />;
     },
-    [columnCount],
+    [columnCount, onSeeAll],
   );
 
   function renderEmpty(): ReactElement {

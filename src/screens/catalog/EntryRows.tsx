@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SectionHeader } from '@/components/common';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { CarouselRow, CatalogEntry } from '@/domain/catalog';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { EntryCard, EntryCardSkeleton } from './EntryCard';
 
@@ -35,7 +34,7 @@ export function GridRow({ entries, columnCount }: { entries: CatalogEntry[]; col
 
 export function GridSkeleton({ rowCount, columnCount }: { rowCount: number; columnCount: number }) {
   return (
-    <View accessible accessibilityLabel="Loading patterns" aria-busy>
+    <View accessible accessibilityLabel="Loading patterns" aria-busy style={styles.skeleton}>
       {listIndices(rowCount).map((rowIndex) => (
         <View key={rowIndex} style={styles.gridRow}>
           {listIndices(columnCount).map((columnIndex) => (
@@ -47,19 +46,18 @@ export function GridSkeleton({ rowCount, columnCount }: { rowCount: number; colu
   );
 }
 
-export function Carousel({ row: { key, title, entries, collection } }: { row: CarouselRow }) {
-  const navigation = useAppNavigation();
+export function Carousel({
+  row: { key, title, entries },
+  onSeeAll,
+}: {
+  row: CarouselRow;
+  onSeeAll: () => void;
+}) {
   const { fontScale } = useWindowDimensions();
   const cardStyle = { width: CAROUSEL_CARD_WIDTH * Math.sqrt(Math.max(1, fontScale)) };
   return (
     <View>
-      <RowHeading
-        title={title}
-        onSeeAll={
-          collection &&
-          (() => navigation.navigate('CatalogCollection', { collectionId: collection.id, title }))
-        }
-      />
+      <RowHeading title={title} onSeeAll={onSeeAll} />
       <ScrollView
         // A recycled row must not keep the scroll offset of another carousel.
         key={key}
@@ -84,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  skeleton: { paddingTop: SPACING.xs },
   gridCell: { flex: 1 },
   carouselContent: {
     gap: SPACING.md,

@@ -1,26 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, ChipRow, useDialog } from '@/components/common';
-import { SPACING } from '@/constants/theme';
-import { CATALOG_FORMATS, type CatalogCollection, type CatalogFormat } from '@/domain/catalog';
+import { CATALOG_FORMATS, type CatalogCollection, type CatalogFacets } from '@/domain/catalog';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 const FORMAT_CHOICES = ['any', ...CATALOG_FORMATS] as const;
 
 interface FilterChipsProps {
   collections: readonly CatalogCollection[];
-  collectionId: string | undefined;
-  format: CatalogFormat | undefined;
-  onCollectionChange: (collectionId: string | undefined) => void;
-  onFormatChange: (format: CatalogFormat | undefined) => void;
+  facets: CatalogFacets;
+  onChange: (facets: CatalogFacets) => void;
 }
 
-export function FilterChips({
-  collections,
-  collectionId,
-  format,
-  onCollectionChange,
-  onFormatChange,
-}: FilterChipsProps) {
+export function FilterChips({ collections, facets, onChange }: FilterChipsProps) {
+  const { collectionId, difficulty, format } = facets;
+  const styles = useStyles();
   const dialog = useDialog();
 
   async function chooseFormat(): Promise<void> {
@@ -33,23 +27,30 @@ export function FilterChips({
         icon: value === (format ?? 'any') ? 'radio-button-on' : 'radio-button-off',
       })),
     });
-    if (choice) onFormatChange(choice === 'any' ? undefined : choice);
+    if (choice) onChange({ ...facets, format: choice === 'any' ? undefined : choice });
   }
 
   return (
     <View style={styles.container}>
-      <ChipRow style={styles.collections}>
-        <Chip label="All" isSelected={!collectionId} onPress={() => onCollectionChange(undefined)} />
-        {collections.map(({ id, title }) => (
+      <View style={styles.collections}>
+        <ChipRow>
+          <Chip label="All" isSelected={!collectionId && !difficulty} onPress={() => onChange({ format })} />
           <Chip
-            key={id}
-            label={title}
-            isSelected={id === collectionId}
-            onPress={() => onCollectionChange(id === collectionId ? undefined : id)}
-            style={styles.collectionChip}
+            label="Easy"
+            isSelected={difficulty === 'beginner'}
+            onPress={() => onChange({ ...facets, difficulty: difficulty ? undefined : 'beginner' })}
           />
-        ))}
-      </ChipRow>
+          {collections.map(({ id, title }) => (
+            <Chip
+              key={id}
+              label={title}
+              isSelected={id === collectionId}
+              onPress={() => onChange({ ...facets, collectionId: id === collectionId ? undefined : id })}
+              style={styles.collectionChip}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <Chip
         label={format?.toUpperCase() ?? 'Format'}
         icon="options-outline"
@@ -60,8 +61,9 @@ export function FilterChips({
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flexDirection: 'row', gap: SPACING.sm },
-  collections: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  container: { flexDirection: 'row', gap: spacing.sm },
+  // The padding absorbs the negative margin of `ChipRow`, so that chips are clipped at the border.
+  collections: { flex: 1, paddingRight: spacing.lg, borderRightWidth: 1, borderRightColor: colors.border },
   collectionChip: { maxWidth: 200 },
-});
+}));

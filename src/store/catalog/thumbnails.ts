@@ -10,7 +10,7 @@ import type { Crypto } from '@/services';
 import type { AppThunk } from '../types';
 
 const THUMBNAILS_DIRECTORY = 'catalog-thumbnails';
-const MAX_THUMBNAIL_BYTES = 1_000_000;
+const MAX_THUMBNAIL_BYTES = 500_000;
 
 /** The server changes `thumbUrl` whenever the image changes, so a stored file is never stale. */
 async function getThumbnailPath(crypto: Crypto, thumbUrl: string): Promise<string> {

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { CatalogFilter } from '@/domain/catalog';
 
 export const STALE_TIME_MS = 60 * 60 * 1000;
@@ -11,3 +13,9 @@ export const catalogKeys = {
   getCachedDetail: (entryId: string) => ['catalog', 'cached-detail', entryId],
   getCachedThumbnail: (thumbUrl: string) => ['catalog', 'cached-thumbnail', thumbUrl],
 };
+
+/** Refetches the snapshot and each list, now or when its screen is next visible. Resolves once the visible list has. */
+export function invalidateListings(queryClient: QueryClient): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: catalogKeys.snapshotRefresh });
+  return queryClient.invalidateQueries({ queryKey: catalogKeys.lists });
+}

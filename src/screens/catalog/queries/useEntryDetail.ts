@@ -1,12 +1,12 @@
 import { useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { CatalogPage } from '@/api';
 import type { CatalogEntry, CatalogSnapshot, CatalogThread } from '@/domain/catalog';
 import { fetchDetail, readCachedDetail } from '@/store/catalog';
 import { useAppDispatch } from '@/store/hooks';
 
-import { catalogKeys } from './queryKeys';
+import { catalogKeys, invalidateListings } from './queryKeys';
 import { useRecovery, type CatalogFailure } from './useRecovery';
 
 interface EntryDetail {
@@ -41,6 +41,10 @@ export function useEntryDetail(entryId: string): EntryDetail {
   });
   const retry = (): void => void query.refetch({ cancelRefetch: false });
   const failure = useRecovery(query, retry);
+
+  useEffect(() => {
+    if (failure === 'not-found') void invalidateListings(queryClient);
+  }, [failure, queryClient]);
 
   const entry = query.data ?? listedEntry ?? cachedDetail ?? undefined;
   // The cached threads belong to one version of the file.

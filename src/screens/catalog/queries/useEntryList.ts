@@ -5,7 +5,7 @@ import { isApiError, type CatalogPage } from '@/api';
 import { deduplicateEntries, filterEntries, type CatalogEntry, type CatalogFilter } from '@/domain/catalog';
 import { useDependencies } from '@/store/hooks';
 
-import { catalogKeys, STALE_TIME_MS } from './queryKeys';
+import { catalogKeys, invalidateListings, STALE_TIME_MS } from './queryKeys';
 import { useIsScreenVisible, useRecovery, type CatalogFailure } from './useRecovery';
 import { useCachedSnapshot } from './useSnapshot';
 
@@ -40,6 +40,7 @@ export function useEntryList(filter: CatalogFilter): EntryList {
         {
           q: filter.searchText || undefined,
           collection: filter.collectionId,
+          difficulty: filter.difficulty,
           format: filter.format,
           page: pageParam,
         },
@@ -57,6 +58,10 @@ export function useEntryList(filter: CatalogFilter): EntryList {
     // `not_found` means that the catalog has shrunk, so the loaded pages are outdated too.
     const canResume = query.isFetchNextPageError && !isApiError(query.error, 'not_found');
     void (canResume ? query.fetchNextPage : query.refetch)({ cancelRefetch: false });
+    void queryClient.refetchQueries(
+      { queryKey: catalogKeys.snapshotRefresh, stale: true },
+      { cancelRefetch: false },
+    );
   }
   const failure = useRecovery(query, retry);
 
@@ -91,9 +96,7 @@ export function useEntryList(filter: CatalogFilter): EntryList {
           ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
           : undefined,
       );
-      void queryClient.invalidateQueries({ queryKey: catalogKeys.lists, refetchType: 'none' });
-      void queryClient.invalidateQueries({ queryKey: catalogKeys.snapshotRefresh });
-      await query.refetch();
+      await invalidateListings(queryClient);
     },
   };
 }
