@@ -70,6 +70,13 @@ describe('needed for a project', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Bright Red');
   });
 
+  it('does not read the chart again after a change of stock', async () => {
+    const app = await openNeeds();
+    const readCount = app.services.files.readPaths.length;
+    await pressButton('Bought 2 skeins of DMC 310');
+    expect(app.services.files.readPaths).toHaveLength(readCount);
+  });
+
   it('shares the list as text', async () => {
     const app = await openNeeds();
     await pressButton('Share list');
