@@ -16,7 +16,10 @@ export interface Billing {
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
-  /** Reports the current entitlement and then each change. Returns the unsubscriber. */
+  /**
+   * Reports the current entitlement and then each change. Reports nothing while the store has no information,
+   * so the last known entitlement stays. Returns the unsubscriber.
+   */
   subscribe(listener: (entitlement: Entitlement) => void): () => void;
   /** Opens the store's page for changing or cancelling the subscription. */
   openManagement(): Promise<void>;

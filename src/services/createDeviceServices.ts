@@ -14,11 +14,12 @@ import { createStoreBilling } from './storeBilling';
 import { createTokenStore } from './tokenStore';
 
 export function createDeviceServices(apiUrl: string): Services {
+  const appState = createAppState();
   return {
     apiUrl,
-    appState: createAppState(),
+    appState,
     backgroundTasks: createBackgroundTasks(),
-    billing: createStoreBilling(storeKitModule),
+    billing: createStoreBilling(storeKitModule, appState),
     crypto: createCrypto(),
     externalFiles: createExternalFiles(),
     files: createFileStore(),

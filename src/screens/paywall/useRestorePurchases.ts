@@ -20,8 +20,8 @@ export function useRestorePurchases(): { restore: () => void; isRestoring: boole
     },
     onError() {
       void dialog.alert({
-        title: 'The store could not be reached',
-        message: 'Check your connection and try again.',
+        title: 'Purchases were not restored',
+        message: 'Check your connection, sign in to the store if it asks, and try again.',
       });
     },
   });
