@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { writeChunks } from './writeChunks';
+
 /** The app's private files. Paths are relative, because the iOS container path changes between installs. */
 export interface FileStore {
   /** Resolves to null if `path` does not exist. */
@@ -23,11 +25,7 @@ export function createFileStore(): FileStore {
       const file = new File(root, path);
       return file.exists ? file.bytes() : null;
     },
-    async write(path, bytes) {
-      const file = new File(root, path);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
-      file.write(bytes);
-    },
+    write: async (path, bytes) => writeChunks(new File(root, path), [bytes]),
     async writeAt(path, offset, bytes) {
       const handle = new File(root, path).open(FileMode.ReadWrite);
       try {

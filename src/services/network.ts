@@ -9,8 +9,13 @@ export function createNetwork(): Network {
   return {
     subscribe(listener) {
       const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
-      void getNetworkStateAsync().then(reportState);
-      const subscription = addNetworkStateListener(reportState);
+      let hasChanged = false;
+      const subscription = addNetworkStateListener((state) => {
+        hasChanged = true;
+        reportState(state);
+      });
+      // On iOS this read can take 5 s, and its timeout resolves to a disconnected state.
+      void getNetworkStateAsync().then((state) => hasChanged || reportState(state));
       return () => subscription.remove();
     },
   };

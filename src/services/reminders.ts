@@ -30,6 +30,8 @@ export function createReminders(): Reminders {
     async schedule(reminders) {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const { date, title, body } of reminders) {
+        // iOS rejects a date that has passed.
+        if (date.getTime() <= Date.now()) continue;
         await Notifications.scheduleNotificationAsync({
           content: { title, body },
           trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },

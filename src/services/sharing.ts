@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { writeChunks } from './writeChunks';
+
 export interface SharedFile {
   /** A name without directory separators (see `toFileName`). */
   name: string;
@@ -21,10 +23,15 @@ export function createSharing(): Sharing {
       // The receiving app may read the file after the sheet closes, so it stays until the next share.
       const directory = new Directory(Paths.cache, 'shared');
       if (directory.exists) directory.delete();
-      directory.create();
       const file = new File(directory, name);
-      file.create();
-      for await (const chunk of chunks) file.write(chunk, { append: true });
+      try {
+        await writeChunks(file, chunks);
+      } catch (error) {
+        // A partial export could hold the last free space.
+        if (file.exists) file.delete();
+        throw error;
+      }
+      // Android uses `mimeType`; iOS takes the type from the extension.
       await shareAsync(file.uri, { mimeType });
     },
     async shareText(text) {
