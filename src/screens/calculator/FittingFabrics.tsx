@@ -1,6 +1,7 @@
 import { Badge, MenuGroup, MenuRow } from '@/components/common';
 import { formatSize, listFittingFabrics } from '@/domain/fabric';
 import type { FabricPlan } from '@/domain/records';
+import { describeFabric } from '@/domain/supplies';
 import { formatCount } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
@@ -17,7 +18,7 @@ export function FittingFabrics({ plan }: { plan: FabricPlan }) {
       {matches.slice(0, MAX_ROW_COUNT).map(({ fabric, cut, threadsOver }) => (
         <MenuRow
           key={fabric.id}
-          title={`${fabric.color} ${fabric.count}-count ${fabric.kind === 'other' ? 'fabric' : fabric.kind}`.trim()}
+          title={`${fabric.color} ${describeFabric(fabric)}`.trim()}
           subtitle={`Cut ${formatSize(cut, plan.unit)}${threadsOver === 2 ? ', over two' : ''}`}
           trailing={<Badge label="Fits" tone="success" />}
           onPress={() => navigation.navigate('FabricForm', { fabricId: fabric.id })}

@@ -5,7 +5,7 @@ import { createTestApi } from '@dev/testing/createTestApi';
 
 import { deleteProject } from '../projects';
 import { updateSettings } from '../settings';
-import { recordStitches, saveGoal, selectDayTotals, selectStreaks } from './index';
+import { recordStitches, saveGoal, selectDayTotals, selectStreaks, selectTodayProgress } from './index';
 
 let runtime;
 
@@ -20,6 +20,7 @@ async function startAt(isoTime, timeZone = 'Europe/London') {
   store.dispatch(saveGoal({ type: 'stitches', target: 1 }));
   return {
     store,
+    services,
     project,
     markStitch: () => store.dispatch(recordStitches(project.id, 1, 1)),
     listLoggedDates: () => [...selectDayTotals(store.getState()).keys()],
@@ -60,6 +61,15 @@ test('travel west to the previous date keeps the streak', async () => {
   expect(selectStreaks(store.getState()).current).toBe(2);
 });
 
+test('a goal changed after travel west still applies on the next day', async () => {
+  const { store } = await startAt('2027-01-11T01:00:00Z', 'Asia/Tokyo');
+  setTimeZone('America/Los_Angeles');
+  store.dispatch(saveGoal({ type: 'stitches', target: 50 }));
+  jest.setSystemTime(new Date('2027-01-11T20:00:00Z'));
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(selectTodayProgress(store.getState()).goal.target).toBe(50);
+});
+
 test('deleting a project keeps the streak', async () => {
   const { store, project, markStitch } = await startAt('2027-01-10T12:00:00Z');
   markStitch();
@@ -92,6 +102,16 @@ test('after travel, the reminder follows the local time', async () => {
   setTimeZone('America/New_York');
   await jest.advanceTimersByTimeAsync(60_000);
   expect(await readFirstReminderTime()).toBe('2027-01-11T00:00:00.000Z');
+});
+
+test('a schedule that the system refused is set on the return to the foreground', async () => {
+  const { store, services, readFirstReminderTime } = await startAt('2027-01-10T12:00:00Z');
+  jest.spyOn(services.reminders, 'schedule').mockRejectedValueOnce(new Error('Not authorized'));
+  store.dispatch(updateSettings({ isReminderEnabled: true }));
+  await jest.advanceTimersByTimeAsync(0);
+  services.appState.setForeground(false);
+  services.appState.setForeground(true);
+  expect(await readFirstReminderTime()).toBe('2027-01-10T19:00:00.000Z');
 });
 
 test('turning the reminder off cancels it', async () => {

@@ -1,9 +1,9 @@
 import { addToLog, type LocalDate } from '@/domain/goals';
 import { applyDoneCount } from '@/domain/projectStatus';
-import { putRecord, type Goal, type LogEntry, type RecordChange } from '@/domain/records';
+import { deleteRecord, putRecord, type Goal, type LogEntry, type RecordChange } from '@/domain/records';
 
 import { refreshToday } from '../device';
-import { saveRecords } from '../records';
+import { saveRecords, selectGoals } from '../records';
 import type { AppThunk, RootState } from '../types';
 
 function createLogChange(state: RootState, entry: LogEntry): RecordChange {
@@ -45,6 +45,12 @@ export function saveGoal({ type, target }: Pick<Goal, 'type' | 'target'>): AppTh
   return (dispatch, getState) => {
     dispatch(refreshToday());
     const { today } = getState().device;
-    void dispatch(saveRecords([putRecord('goals', { id: today, type, target, activeFrom: today })]));
+    // A goal set in a time zone further east can start tomorrow, and would then replace this one.
+    const deletions = selectGoals(getState())
+      .filter((goal) => goal.activeFrom > today)
+      .map((goal) => deleteRecord('goals', goal.id));
+    void dispatch(
+      saveRecords([putRecord('goals', { id: today, type, target, activeFrom: today }), ...deletions]),
+    );
   };
 }

@@ -33,13 +33,17 @@ function createRemindersSelector(): (state: RootState) => Reminder[] {
 export function watchReminders(store: Store<RootState>, reminders: Reminders): () => void {
   const selectReminders = createRemindersSelector();
   let scheduled: Reminder[] | null = null;
+  let wasForeground = true;
   let scheduling = Promise.resolve();
 
   function updateSchedule(): void {
-    const next = selectReminders(store.getState());
-    if (next === scheduled) return;
+    const state = store.getState();
+    const next = selectReminders(state);
+    const hasReturned = state.device.isForeground && !wasForeground;
+    wasForeground = state.device.isForeground;
+    if (next === scheduled && !hasReturned) return;
     scheduled = next;
-    // Scheduling fails without permission, which Settings shows.
+    // Scheduling fails without permission, which the user may have granted while the app was in the background.
     scheduling = scheduling.then(() => reminders.schedule(next)).catch(() => undefined);
   }
 
