@@ -2,12 +2,13 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
+from django.contrib.admin.models import LogEntry
 from django.core.exceptions import ValidationError
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.http import HttpRequest
 
-from accounts.models import Account, normalize_email
-from accounts.rate_limits import enforce_rate_limit
+from accounts.models import Account
+from accounts.rate_limits import enforce_rate_limit, get_client_id
 from accounts.services import delete_account
 from core.errors import ApiError
 
@@ -15,11 +16,14 @@ MAX_LOGIN_ATTEMPTS_PER_HOUR = 10
 
 
 class RateLimitedLoginForm(AdminAuthenticationForm):
+    request: HttpRequest
+
     def clean(self) -> dict[str, Any]:
-        email = normalize_email(self.cleaned_data.get("username", ""))
         try:
             enforce_rate_limit(
-                scope="admin.email", subject=email, limit=MAX_LOGIN_ATTEMPTS_PER_HOUR
+                scope="admin.client",
+                subject=get_client_id(self.request),
+                limit=MAX_LOGIN_ATTEMPTS_PER_HOUR,
             )
         except ApiError as error:
             raise ValidationError("Too many attempts. Try again in an hour.") from error
@@ -46,6 +50,13 @@ class AccountAdmin(admin.ModelAdmin[Account]):
 
     def has_change_permission(self, request: HttpRequest, obj: Account | None = None) -> bool:
         return False
+
+    def log_deletions(self, request: HttpRequest, queryset: QuerySet[Account]) -> list[LogEntry]:
+        """Log each account by uid, so that its address is deleted with it."""
+        entries = super().log_deletions(request, queryset)
+        entry_ids = [entry.pk for entry in entries]
+        LogEntry.objects.filter(pk__in=entry_ids).update(object_repr=F("object_id"))
+        return entries
 
     def delete_model(self, request: HttpRequest, obj: Account) -> None:
         delete_account(obj)

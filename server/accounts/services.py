@@ -20,19 +20,26 @@ MAX_FAILED_ATTEMPTS = 5
 EMAIL_SCOPE = "code-request.email"
 
 
+@transaction.atomic
 def request_sign_in_code(*, email: str, client_id: str) -> None:
-    """Replace the code of a normalized address and mail it. No account is looked up."""
+    """Replace the code of a normalized address and mail it. No account is looked up.
+
+    A refused or failed request is rolled back, so it keeps the earlier code and is not counted.
+    """
+    enforce_rate_limit(
+        scope="code-request.client", subject=client_id, limit=settings.CODE_REQUESTS_PER_CLIENT
+    )
+    enforce_rate_limit(
+        scope="code-request.client-and-email",
+        subject=f"{client_id} {email}",
+        limit=settings.CODE_REQUESTS_PER_CLIENT_AND_EMAIL,
+    )
+    enforce_rate_limit(scope=EMAIL_SCOPE, subject=email, limit=settings.CODE_REQUESTS_PER_EMAIL)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    expires_at = timezone.now() + CODE_LIFETIME
-    with transaction.atomic():
-        enforce_rate_limit(
-            scope="code-request.client", subject=client_id, limit=settings.CODE_REQUESTS_PER_CLIENT
-        )
-        enforce_rate_limit(scope=EMAIL_SCOPE, subject=email, limit=settings.CODE_REQUESTS_PER_EMAIL)
-        SignInCode.objects.filter(email=email).delete()
-        sign_in_code = SignInCode.objects.create(
-            email=email, code_hash=_hash_code(email, code), expires_at=expires_at
-        )
+    SignInCode.objects.filter(email=email).delete()
+    sign_in_code = SignInCode.objects.create(
+        email=email, code_hash=_hash_code(email, code), expires_at=timezone.now() + CODE_LIFETIME
+    )
     try:
         enqueue_sign_in_code(sign_in_code, code)
     except OperationalError as error:
@@ -44,6 +51,11 @@ def sign_in(*, email: str, code: str, client_id: str) -> tuple[Account, str]:
     """Consume the code and return the account, created on first sign-in, and a new token."""
     enforce_rate_limit(
         scope="sign-in.client", subject=client_id, limit=settings.SIGN_IN_ATTEMPTS_PER_CLIENT
+    )
+    enforce_rate_limit(
+        scope="sign-in.client-and-email",
+        subject=f"{client_id} {email}",
+        limit=settings.SIGN_IN_ATTEMPTS_PER_CLIENT_AND_EMAIL,
     )
     with transaction.atomic():
         error = _consume_code(email, code)

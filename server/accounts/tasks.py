@@ -2,6 +2,7 @@ from typing import Any
 
 from celery import shared_task
 from django.core.mail import send_mail
+from django.db import OperationalError
 from django.template.loader import render_to_string
 from django.utils import timezone
 
@@ -13,30 +14,29 @@ REDACTION_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)"}
 
 def enqueue_sign_in_code(sign_in_code: SignInCode, code: str) -> None:
     send_sign_in_code.apply_async(
-        (sign_in_code.pk, code), expires=sign_in_code.expires_at, **REDACTION_OPTIONS
+        (sign_in_code.pk, sign_in_code.email, code),
+        expires=sign_in_code.expires_at,
+        **REDACTION_OPTIONS,
     )
 
 
 @shared_task(
-    autoretry_for=(OSError,),  # Includes SMTPException.
+    autoretry_for=(OSError, OperationalError),  # OSError includes SMTPException.
     retry_backoff=2,
     retry_backoff_max=30,
-    max_retries=10,
+    max_retries=50,  # More than fit in CODE_LIFETIME, after which the task expires.
     retry_kwargs={**REDACTION_OPTIONS},
 )
-def send_sign_in_code(sign_in_code_id: int, code: str) -> None:
-    """Mail the code unless it has expired, been used or been replaced since it was enqueued."""
-    sign_in_code = SignInCode.objects.filter(
-        pk=sign_in_code_id, expires_at__gt=timezone.now()
-    ).first()
-    if sign_in_code is None:
+def send_sign_in_code(sign_in_code_id: int, email: str, code: str) -> None:
+    """Mail the code unless a newer one has replaced it. Its own row may not be committed yet."""
+    if SignInCode.objects.filter(email=email, pk__gt=sign_in_code_id).exists():
         return
     context = {"code": code, "lifetime_minutes": CODE_LIFETIME.seconds // 60}
     send_mail(
         subject=f"{code} is your Crosslet code",
         message=render_to_string("accounts/sign_in_code.txt", context),
         from_email=None,
-        recipient_list=[sign_in_code.email],
+        recipient_list=[email],
     )
 
 

@@ -1,5 +1,6 @@
 import pytest
 from django.apps import apps
+from django.contrib.admin.models import LogEntry
 from django.core.files.storage import default_storage
 
 from accounts.admin import MAX_LOGIN_ATTEMPTS_PER_HOUR
@@ -61,8 +62,8 @@ def test_deletion_removes_every_row_and_file(phone, tablet, guest, mailbox, stor
         if model.objects.exists()
     }
     assert response.status_code == 204
-    # The remaining counter belongs to the client's IP address, not to the account.
-    assert row_counts == {"RateLimitCounter": 1}
+    # The remaining counters limit the client's IP address, and expire within an hour.
+    assert row_counts == {"RateLimitCounter": 2}
     assert list_stored_files(storage_directory) == []
 
 
@@ -94,14 +95,30 @@ def test_deletion_in_the_admin_removes_files(client, storage_directory):
     assert list_stored_files(storage_directory) == []
 
 
+def test_deletion_in_the_admin_leaves_no_address_in_its_log(client, account):
+    client.force_login(Account.objects.create_superuser("operator@example.com", PASSWORD))
+
+    client.post(f"/admin/accounts/account/{account.pk}/delete/", {"post": "yes"})
+
+    assert LogEntry.objects.get().object_repr == str(account.pk)
+
+
 @pytest.mark.django_db
 @pytest.mark.parametrize(
-    ("failure_count", "expected_status"), [(1, 302), (MAX_LOGIN_ATTEMPTS_PER_HOUR, 200)]
+    ("failure_count", "failing_address", "expected_status"),
+    [
+        (1, "127.0.0.1", 302),
+        (MAX_LOGIN_ATTEMPTS_PER_HOUR, "127.0.0.1", 200),
+        (MAX_LOGIN_ATTEMPTS_PER_HOUR, "192.0.2.1", 302),
+    ],
 )
-def test_admin_login_attempts_are_limited(client, failure_count, expected_status):
+def test_admin_login_attempts_are_limited_by_client(
+    client, failure_count, failing_address, expected_status
+):
     Account.objects.create_superuser("operator@example.com", PASSWORD)
+    wrong_credentials = {"username": "operator@example.com", "password": "wrong"}
     for _ in range(failure_count):
-        client.post("/admin/login/", {"username": "operator@example.com", "password": "wrong"})
+        client.post("/admin/login/", wrong_credentials, REMOTE_ADDR=failing_address)
 
     response = client.post(
         "/admin/login/", {"username": "Operator@example.com", "password": PASSWORD}
