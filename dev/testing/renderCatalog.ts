@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import type { CatalogEntryDetail } from '@/api';
@@ -11,9 +10,6 @@ import { renderApp, type RenderedApp } from './renderApp';
 import { seedCatalog } from './seedCatalog';
 import type { Seed } from './seedStorage';
 import { buildChart } from '../charts';
-
-// react-query notifies from a timer, which can fire between two awaited steps of a test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 /** Renders the app on its first tab, with a server that lists `entries`. Each has a valid OXS file. */
 export async function renderWithCatalog(

@@ -51,11 +51,6 @@ defineScene('catalog-detail', async ({ phone, page, capture }) => {
   await getButton(page, 'Back').tap();
   await getButton(page, /^Winter Robin,/).tap();
   await capture('top');
-  await getButton(page, /^DMC/).tap();
-  await getButton(page, 'Save').tap();
-  await page.getByText('Owned').waitFor();
-  await scrollBy(page, 560);
-  await capture('threads');
 
   await page.route(FILE_URL, () => undefined);
   await getButton(page, 'Download').tap();
@@ -65,6 +60,12 @@ defineScene('catalog-detail', async ({ phone, page, capture }) => {
   await getButton(page, 'Download').tap();
   await getButton(page, 'Retry').waitFor();
   await capture('failed');
+
+  await getButton(page, /^DMC/).tap();
+  await getButton(page, 'Save').tap();
+  await page.getByText('Owned').waitFor();
+  await page.getByRole('heading', { name: 'Threads' }).evaluate((heading) => heading.scrollIntoView());
+  await capture('threads');
 });
 
 defineScene('catalog-offline', async ({ phone, page, capture }) => {

@@ -17,7 +17,8 @@ export function summarizeThread({ name, stitchCount, isBead }: CatalogThread): s
   const quantity = isBead
     ? formatQuantity(stitchCount, 'bead')
     : formatQuantity(stitchCount, 'stitch', 'stitches');
-  return name ? `${name} · ${quantity}` : quantity;
+  // A no-break space keeps the number and its noun on one line.
+  return name ? `${name} · ${quantity.replace(' ', '\u00A0')}` : quantity;
 }
 
 export function describeOwnedCount(ownedCount: number, threadCount: number): string {

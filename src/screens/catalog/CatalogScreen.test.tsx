@@ -42,8 +42,8 @@ function typeSearch(text: string) {
 async function renderCachedCatalog(entries = ENTRIES) {
   const app = await renderWithCatalog(entries);
   await openCatalog(app);
-  await screen.findByRole('button', { name: 'Animals' });
   await waitFor(() => expect(app.services.files.entries.size).toBe(entries.length));
+  await screen.findByLabelText('Animals');
   return app;
 }
 
@@ -172,12 +172,12 @@ describe('offline', () => {
 
   it('shows the stored thumbnail of an entry that was never on screen', async () => {
     const app = await renderCachedCatalog([...buildCatalogEntries(100), buildCatalogEntry('Wren')]);
-    expect(listCardTitles()).not.toContain('Wren');
+    expect(screen.queryByText('Wren')).not.toBeOnTheScreen();
     await restartInAirplaneMode(app);
 
     typeSearch('wren');
 
-    await waitForCardTitles(['Wren']);
+    await screen.findByText('Wren');
     const thumbnail = await screen.findByTestId('catalog-thumbnail', { includeHiddenElements: true });
     await waitFor(() => expect(JSON.stringify(thumbnail.props.source)).toContain('catalog-thumbnails/'));
   });

@@ -66,7 +66,10 @@ export function DetailScreen({ navigation, route }: RootScreenProps<'CatalogDeta
   }
 
   return (
-    <ScrollScreen header={<StackHeader title={entry?.collection.title} />} footer={renderFooter()}>
+    <ScrollScreen
+      header={<StackHeader title="Free pattern" subtitle={entry?.collection.title} />}
+      footer={renderFooter()}
+    >
       {renderContent()}
     </ScrollScreen>
   );
