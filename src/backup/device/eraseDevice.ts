@@ -1,13 +1,10 @@
 import { listRecordChanges } from '@/domain/merge';
 import { createEmptyRecords, deleteRecord } from '@/domain/records';
-import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY } from '@/storage';
+import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY, QUARANTINE_PREFIX } from '@/storage';
 
 import type { BackupContext } from '../context';
 import { flushWrites } from './deviceFiles';
 import { deleteFilesOf } from './mergeIntoDevice';
-
-/** The prefix of the keys under which `ValueStore` keeps copies of damaged values. */
-const QUARANTINE_PREFIX = 'quarantine/';
 
 /** Deletes every record and file of the user, damaged ones included. Reset the journal first, or this would sync. */
 export async function eraseDevice(context: BackupContext): Promise<void> {

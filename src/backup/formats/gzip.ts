@@ -5,8 +5,8 @@ import { concatenateBytes } from '@/formats/concatenateBytes';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 
-/** Each size is a few milliseconds of work without a JIT compiler. */
-const COMPRESSION_BATCH_BYTES = 32_768;
+/** Each size keeps a step within about two frames without a JIT compiler. */
+const COMPRESSION_BATCH_BYTES = 16_384;
 const DECOMPRESSION_BATCH_BYTES = 4096;
 
 /** Passes the compressed form of `bytes` to `onChunk`. Equal input gives equal output. */
@@ -15,7 +15,11 @@ export function* streamGzip(
   onChunk: (chunk: Uint8Array, isFinal: boolean) => void,
 ): Steps<void> {
   const gzip = new Gzip({ level: 1, mtime: 0 }, onChunk);
-  const pushRange = (start: number, end: number): void => gzip.push(bytes.subarray(start, end));
+  const pushRange = (start: number, end: number): void => {
+    gzip.push(bytes.subarray(start, end));
+    // Until its first flush, fflate collects 96 KiB and then compresses them in one long call.
+    if (start === 0) gzip.flush();
+  };
   yield* processInBatches(bytes.length, pushRange, COMPRESSION_BATCH_BYTES);
   gzip.push(new Uint8Array(0), true);
 }
