@@ -13,9 +13,8 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { drawFrame } from './frame/drawFrame';
 import { createFrameResources } from './frame/frameResources';
-import { SymbolPainter } from './scene/SymbolPainter';
 import { useChartGestures, type ChartGestureHandlers, type DragAction } from './useChartGestures';
-import type { ChartTypefaces } from './useChartTypefaces';
+import type { ChartFonts } from './chartFonts';
 import { useScene, type ChangeSource } from './useScene';
 import { clampViewport, getInitialViewport, getVisibleArea, type Size } from './viewport';
 
@@ -30,7 +29,7 @@ export interface ChartCanvasProps {
   chart: Chart;
   stitches: IndexedStitches;
   changes: ChangeSource;
-  typefaces: ChartTypefaces | null;
+  fonts: ChartFonts | null;
   viewSize: Size;
   /** Read when the canvas mounts. Null selects a default. */
   initialViewport: Viewport | null;
@@ -45,7 +44,7 @@ export interface ChartCanvasProps {
 
 /** The interactive chart. Pans, pinches and marks reach the screen through shared values, without a React render. */
 export function ChartCanvas(props: ChartCanvasProps): ReactElement {
-  const { ref, chart, stitches, changes, typefaces, viewSize, initialViewport, selection } = props;
+  const { ref, chart, stitches, changes, fonts, viewSize, initialViewport, selection } = props;
   const { chartStyle, highlightedThreadIndex, hiddenLayerIds, parkingMarkers, dragAction, handlers } = props;
   const { colors } = useTheme();
   const pixelRatio = PixelRatio.get();
@@ -55,7 +54,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
   );
   const draggedArea = useSharedValue<CellArea | null>(null);
 
-  const symbolPainter = useMemo(() => typefaces && new SymbolPainter(typefaces), [typefaces]);
+  const symbolPainter = fonts?.symbolPainter ?? null;
   const options = useMemo(
     () => ({
       stitches,
@@ -70,14 +69,16 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
   const scene = useScene({ options, changes, parkingMarkers, viewport, viewSize, chartSize });
 
   const resources = useMemo(
-    () => createFrameResources(chart, colors, typefaces, pixelRatio),
-    [chart, colors, pixelRatio, typefaces],
+    () => createFrameResources(chart, colors, pixelRatio),
+    [chart, colors, pixelRatio],
   );
+  const rulerFont = fonts?.rulerFont ?? null;
   const recorder = useMemo(() => Skia.PictureRecorder(), []);
   const frame = useDerivedValue(() => {
     drawFrame(recorder.beginRecording(), resources, {
       viewport: viewport.get(),
       viewSize,
+      rulerFont,
       scene: scene.get(),
       selection: draggedArea.get() ?? selection,
     });

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkRect } from '@shopify/react-native-skia';
 
 import type { CellArea } from '@/domain/progress';
 import type { Viewport } from '@/domain/records';
@@ -12,6 +12,8 @@ import { drawMinimap } from './minimap';
 export interface FrameState {
   viewport: Viewport;
   viewSize: Size;
+  /** Null until the font is loaded. */
+  rulerFont: SkFont | null;
   scene: Scene | null;
   /** An area to outline. */
   selection: CellArea | null;
@@ -50,6 +52,6 @@ export function drawFrame(canvas: SkCanvas, resources: FrameResources, state: Fr
     canvas.drawRRect(shape, paints.selectionHalo);
     canvas.drawRRect(shape, paints.selectionOutline);
   }
-  drawRulers(canvas, resources, viewport, viewSize);
+  drawRulers(canvas, resources, state.rulerFont, viewport, viewSize);
   drawMinimap(canvas, resources, viewport, viewSize);
 }

@@ -1,4 +1,4 @@
-import { Skia, type SkFont, type SkImage, type SkPaint, type SkPath } from '@shopify/react-native-skia';
+import { Skia, type SkImage, type SkPaint, type SkPath } from '@shopify/react-native-skia';
 
 import type { ThemeColors } from '@/constants/theme';
 import { findFirstGridStitch, type Chart } from '@/domain/pattern';
@@ -7,10 +7,8 @@ import { getNearestCell, getStitchCenter } from '@/domain/progress';
 import { createFillPaint, createStrokePaint } from '../paints';
 import { getPictureColors } from '../picture/pictureColors';
 import { createImage, toPixel } from '../pixels';
-import type { ChartTypefaces } from '../useChartTypefaces';
 import type { Size } from '../viewport';
 
-const RULER_FONT_SIZE = 11;
 const MINIMAP_RESOLUTION = 96;
 const MINIMAP_FREE_STITCH_LIMIT = 2000;
 
@@ -18,7 +16,6 @@ const MINIMAP_FREE_STITCH_LIMIT = 2000;
 export interface FrameResources {
   chartSize: Size;
   pixelRatio: number;
-  rulerFont: SkFont | null;
   minimapImage: SkImage;
   /** A triangle that points down at the origin. */
   centerMark: SkPath;
@@ -43,7 +40,7 @@ export interface FrameResources {
 }
 
 /** Samples the chart, so its cost does not grow with the number of stitches. */
-export function createMinimapImage({ stitches: table, threads }: Chart): SkImage {
+function createMinimapImage({ stitches: table, threads }: Chart): SkImage {
   const scale = Math.min(1, MINIMAP_RESOLUTION / Math.max(table.width, table.height));
   const width = Math.max(1, Math.round(table.width * scale));
   const height = Math.max(1, Math.round(table.height * scale));
@@ -66,12 +63,7 @@ export function createMinimapImage({ stitches: table, threads }: Chart): SkImage
   return createImage(pixels, width, height);
 }
 
-export function createFrameResources(
-  chart: Chart,
-  colors: ThemeColors,
-  typefaces: ChartTypefaces | null,
-  pixelRatio: number,
-): FrameResources {
+export function createFrameResources(chart: Chart, colors: ThemeColors, pixelRatio: number): FrameResources {
   const selectionFill = createFillPaint(colors.accent);
   selectionFill.setAlphaf(0.14);
   const trianglePoints = [
@@ -82,7 +74,6 @@ export function createFrameResources(
   return {
     chartSize: { width: chart.stitches.width, height: chart.stitches.height },
     pixelRatio,
-    rulerFont: typefaces && Skia.Font(typefaces.letters, RULER_FONT_SIZE),
     minimapImage: createMinimapImage(chart),
     centerMark: Skia.Path.Polygon(trianglePoints, true),
     paints: {

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 
 import { BLOCK_SIZE } from '@/domain/progress';
 import type { Viewport } from '@/domain/records';
@@ -91,11 +91,12 @@ function forEachLabel(axis: Axis, drawLabel: (text: string, position: number) =>
 export function drawRulers(
   canvas: SkCanvas,
   resources: FrameResources,
+  rulerFont: SkFont | null,
   viewport: Viewport,
   viewSize: Size,
 ): void {
   'worklet';
-  const { paints, rulerFont, centerMark } = resources;
+  const { paints, centerMark } = resources;
   const { columns, rows } = getAxes(viewport, viewSize, resources.chartSize);
   const fillRect = (width: number, height: number, paint: SkPaint): void =>
     canvas.drawRect({ x: 0, y: 0, width, height }, paint);

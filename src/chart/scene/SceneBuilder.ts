@@ -5,7 +5,7 @@ import { createStitchFilter, listPendingMarkers, type IndexedStitches } from '@/
 import type { ParkingMarker } from '@/domain/records';
 
 import { buildTile, disposeTile, OVERHANG, recordPicture, type Tile, type TileSource } from './buildTile';
-import { compileCellShader } from './cellShader';
+import { getCellShader } from './cellShader';
 import { createPalette, type ChartAppearance } from './palette';
 import { drawParkingMarkers } from './parkingMarkers';
 import type { SymbolPainter } from './SymbolPainter';
@@ -41,7 +41,6 @@ function getTileKey(column: number, row: number, hasSymbols: boolean): number {
 export class SceneBuilder {
   /** Ordered from the least to the most recently used. */
   private readonly tiles = new Map<number, Tile>();
-  private readonly cellShader = compileCellShader();
   private readonly source: TileSource;
 
   constructor(private readonly options: SceneOptions) {
@@ -133,7 +132,7 @@ export class SceneBuilder {
     paint.setAntiAlias(false);
     for (const { area, cells } of tiles) {
       if (!cells) continue;
-      const shader = this.cellShader.makeShaderWithChildren([pixelSize], [cells]);
+      const shader = getCellShader().makeShaderWithChildren([pixelSize], [cells]);
       paint.setShader(shader);
       canvas.save();
       canvas.translate(area.left, area.top);

@@ -8,7 +8,8 @@ import {
   type SkPoint,
 } from '@shopify/react-native-skia';
 
-import type { SymbolPainter } from './SymbolPainter';
+import { createFillPaint } from '../paints';
+import type { SymbolPainter, SymbolSet } from './SymbolPainter';
 
 const DASH_INTERVALS = [0.22, 0.11];
 
@@ -25,17 +26,17 @@ export enum Level {
   DotDetail,
 }
 
-type Style =
-  | { kind: 'polygon' }
-  | { kind: 'legs' | 'dashes' | 'dots'; width: number }
-  | { kind: 'symbol'; symbol: string; scale: number };
+/** `legs` and `dashes` take x1, y1, x2, y2 groups. `dots` takes the centers of discs. */
+type StrokeKind = 'legs' | 'dashes' | 'dots';
 
 interface Group {
   level: Level;
   color: string;
-  style: Style;
-  /** x, y pairs. A polygon group holds one array per polygon. */
+  kind: StrokeKind | 'polygons' | 'symbols';
+  strokeWidth: number;
+  /** One array of x, y pairs per added polygon or stroke. */
   coordinateLists: (readonly number[])[];
+  symbolSets: SymbolSet[];
 }
 
 function toPoints(coordinates: readonly number[]): SkPoint[] {
@@ -46,7 +47,30 @@ function toPoints(coordinates: readonly number[]): SkPoint[] {
   return points;
 }
 
-/** Collects shapes, in cells, and draws those of equal color and style with one call. */
+/** One convex path each: the GPU draws those directly, but rasterizes a path of many contours on the CPU. */
+function drawPolygons(canvas: SkCanvas, { coordinateLists }: Group, paint: SkPaint): void {
+  for (const vertices of coordinateLists) {
+    const path = Skia.Path.Polygon(toPoints(vertices), true);
+    canvas.drawPath(path, paint);
+    path.dispose();
+  }
+}
+
+function drawStrokes(canvas: SkCanvas, { kind, strokeWidth, coordinateLists }: Group, paint: SkPaint): void {
+  const dashEffect = kind === 'dashes' ? Skia.PathEffect.MakeDash(DASH_INTERVALS) : null;
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(strokeWidth);
+  if (dashEffect) paint.setPathEffect(dashEffect);
+  else paint.setStrokeCap(StrokeCap.Round);
+  canvas.drawPoints(
+    kind === 'dots' ? PointMode.Points : PointMode.Lines,
+    toPoints(coordinateLists.flat()),
+    paint,
+  );
+  dashEffect?.dispose();
+}
+
+/** Collects shapes, in cells, and draws those of equal color and style together. */
 export class ShapeBatch {
   private readonly groups = new Map<string, Group>();
 
@@ -57,73 +81,44 @@ export class ShapeBatch {
   }
 
   addPolygon(color: string, vertices: readonly number[]): void {
-    this.add(Level.Fill, color, { kind: 'polygon' }, '', vertices);
+    this.getGroup(Level.Fill, 'polygons', color).coordinateLists.push(vertices);
   }
 
-  /** `legs` and `dashes` take x1, y1, x2, y2 groups. `dots` takes the centers of discs of diameter `width`. */
   addStrokes(
     level: Level,
-    kind: 'legs' | 'dashes' | 'dots',
+    kind: StrokeKind,
     color: string,
     width: number,
     coordinates: readonly number[],
   ): void {
-    this.add(level, color, { kind, width }, `${kind}${width}`, coordinates);
+    this.getGroup(level, kind, color, width).coordinateLists.push(coordinates);
   }
 
   addSymbols(level: Level, color: string, symbol: string, scale: number, centers: readonly number[]): void {
-    this.add(level, color, { kind: 'symbol', symbol, scale }, `${symbol}${scale}`, centers);
+    this.getGroup(level, 'symbols', color).symbolSets.push({ symbol, scale, centers });
   }
 
   draw(canvas: SkCanvas): void {
-    const paint = Skia.Paint();
     for (const group of [...this.groups.values()].sort((first, second) => first.level - second.level)) {
-      paint.setColor(Skia.Color(group.color));
-      this.drawGroup(canvas, group, paint);
+      const paint = createFillPaint(group.color);
+      if (group.kind === 'symbols') this.symbolPainter?.draw(canvas, group.symbolSets, paint);
+      else if (group.kind === 'polygons') drawPolygons(canvas, group, paint);
+      else drawStrokes(canvas, group, paint);
+      paint.dispose();
     }
-    paint.dispose();
   }
 
-  private add(
-    level: Level,
-    color: string,
-    style: Style,
-    styleKey: string,
-    coordinates: readonly number[],
-  ): void {
-    const key = `${level}${color}${styleKey}`;
-    const group = this.groups.get(key);
-    if (group) group.coordinateLists.push(coordinates);
-    else this.groups.set(key, { level, color, style, coordinateLists: [coordinates] });
-  }
-
-  private drawGroup(canvas: SkCanvas, { style, coordinateLists }: Group, fillPaint: SkPaint): void {
-    if (style.kind === 'polygon') {
-      // One convex path each: the GPU draws those directly, but rasterizes a path of many contours on the CPU.
-      for (const vertices of coordinateLists) {
-        const path = Skia.Path.Polygon(toPoints(vertices), true);
-        canvas.drawPath(path, fillPaint);
-        path.dispose();
-      }
-      return;
-    }
-    const coordinates = coordinateLists.length === 1 ? coordinateLists[0] : coordinateLists.flat();
-    if (style.kind === 'symbol') {
-      this.symbolPainter?.draw(canvas, style.symbol, coordinates, style.scale, fillPaint);
-      return;
-    }
-    const paint = fillPaint.copy();
-    const dashEffect = style.kind === 'dashes' ? Skia.PathEffect.MakeDash(DASH_INTERVALS) : null;
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeWidth(style.width);
-    if (dashEffect) paint.setPathEffect(dashEffect);
-    else paint.setStrokeCap(StrokeCap.Round);
-    canvas.drawPoints(
-      style.kind === 'dots' ? PointMode.Points : PointMode.Lines,
-      toPoints(coordinates),
-      paint,
-    );
-    dashEffect?.dispose();
-    paint.dispose();
+  private getGroup(level: Level, kind: Group['kind'], color: string, strokeWidth = 0): Group {
+    const key = `${level}${color}${kind}${strokeWidth}`;
+    const group = this.groups.get(key) ?? {
+      level,
+      kind,
+      color,
+      strokeWidth,
+      coordinateLists: [],
+      symbolSets: [],
+    };
+    this.groups.set(key, group);
+    return group;
   }
 }

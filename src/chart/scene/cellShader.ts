@@ -63,8 +63,11 @@ half4 main(float2 position) {
   return drawLeg(color, point, thread, isDone * hasBackslash);
 }`;
 
-export function compileCellShader(): SkRuntimeEffect {
-  const effect = Skia.RuntimeEffect.Make(CELL_SHADER_SOURCE);
+let effect: SkRuntimeEffect | null = null;
+
+/** Compiles the shader on first use. */
+export function getCellShader(): SkRuntimeEffect {
+  effect ??= Skia.RuntimeEffect.Make(CELL_SHADER_SOURCE);
   if (!effect) throw new Error('Could not compile CELL_SHADER_SOURCE');
   return effect;
 }

@@ -87,13 +87,11 @@ describe('a tap', () => {
       fc
         .tuple(cell, cell)
         .map(([x, y]) => ({ shape: StitchShape.FreeHalfCross, thread: 'c', points: [x, y, x + 1, y + 0.5] })),
-      fc
-        .tuple(cell, cell)
-        .map(([x, y]) => ({
-          shape: StitchShape.FreeTriangle,
-          thread: 'c',
-          points: [x, y, x + 1, y, x, y + 0.5],
-        })),
+      fc.tuple(cell, cell).map(([x, y]) => ({
+        shape: StitchShape.FreeTriangle,
+        thread: 'c',
+        points: [x, y, x + 1, y, x, y + 0.5],
+      })),
     );
     fc.assert(
       fc.property(fc.array(stitchArbitrary, { minLength: 1, maxLength: 60, size: 'max' }), (stitches) => {

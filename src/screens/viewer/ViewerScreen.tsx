@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useChartTypefaces } from '@/chart/useChartTypefaces';
+import { useChartFonts } from '@/chart/useChartFonts';
 import { Button, EmptyState, Skeleton } from '@/components/common';
 import { ScrollScreen, StackHeader } from '@/components/layout';
 import { RADII } from '@/constants/theme';
@@ -42,10 +42,10 @@ export function ViewerScreen({ route }: RootScreenProps<'Viewer'>): ReactElement
 
 function ProjectViewer({ projectId }: { projectId: string }): ReactElement {
   const styles = useStyles();
-  const typefaces = useChartTypefaces();
+  const fonts = useChartFonts();
   const { state, retry } = useStitchingSession(projectId);
 
-  if (state.status === 'open') return <Workspace session={state.session} typefaces={typefaces} />;
+  if (state.status === 'open') return <Workspace session={state.session} fonts={fonts} />;
   if (state.status === 'failed') {
     return (
       <Unavailable

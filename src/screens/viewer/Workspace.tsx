@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ChartTypefaces } from '@/chart/useChartTypefaces';
+import type { ChartFonts } from '@/chart/chartFonts';
 import { Banner } from '@/components/common';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
@@ -30,11 +30,11 @@ type Panel = 'info' | 'layers' | 'legend' | 'preview' | 'celebration';
 
 interface WorkspaceProps {
   session: StitchingSession;
-  typefaces: ChartTypefaces | null;
+  fonts: ChartFonts | null;
 }
 
 /** The viewer of an open project. It does not render when a stitch is marked. */
-export function Workspace({ session, typefaces }: WorkspaceProps): ReactElement {
+export function Workspace({ session, fonts }: WorkspaceProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const haptics = useHaptics();
@@ -79,7 +79,7 @@ export function Workspace({ session, typefaces }: WorkspaceProps): ReactElement 
         )}
         <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
           <View style={styles.fill}>
-            <ChartPane session={session} typefaces={typefaces} isReadOnly={isReadOnly} />
+            <ChartPane session={session} fonts={fonts} isReadOnly={isReadOnly} />
             <View
               style={[
                 styles.dock,

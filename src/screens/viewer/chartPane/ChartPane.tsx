@@ -3,7 +3,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 
 import { ChartCanvas, type ChartCanvasHandle } from '@/chart/ChartCanvas';
 import type { DragAction } from '@/chart/useChartGestures';
-import type { ChartTypefaces } from '@/chart/useChartTypefaces';
+import type { ChartFonts } from '@/chart/chartFonts';
 import type { Size } from '@/chart/viewport';
 import { createStitchFilter, getCellArea, type ChartPoint } from '@/domain/progress';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -25,12 +25,12 @@ const INSPECTED_CELL_MAX_FRACTION = 0.36;
 
 interface ChartPaneProps {
   session: StitchingSession;
-  typefaces: ChartTypefaces | null;
+  fonts: ChartFonts | null;
   isReadOnly: boolean;
 }
 
 /** The chart and everything that floats over it. */
-export function ChartPane({ session, typefaces, isReadOnly }: ChartPaneProps): ReactElement {
+export function ChartPane({ session, fonts, isReadOnly }: ChartPaneProps): ReactElement {
   const styles = useStyles();
   const store = useAppStore();
   const { projectId, chart, progress } = session;
@@ -83,7 +83,7 @@ export function ChartPane({ session, typefaces, isReadOnly }: ChartPaneProps): R
             chart={chart}
             stitches={progress}
             changes={session}
-            typefaces={typefaces}
+            fonts={fonts}
             viewSize={viewSize}
             initialViewport={initialViewport}
             chartStyle={chartStyle}
