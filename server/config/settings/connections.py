@@ -10,7 +10,14 @@ env = environ.Env()
 def build_databases(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
     # Under ASGI each request has its own thread, so only a pool bounds the connection count.
-    pool = {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 8}
+    pool = {
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", 10),
+        "timeout": 8,
+        # Ends the pool's exponential backoff early, so the next request reconnects. With the
+        # default of 300 s, an outage is prolonged by up to its own duration.
+        "reconnect_timeout": 5,
+    }
     database["OPTIONS"] = {"connect_timeout": 5, **database.get("OPTIONS", {}), "pool": pool}
     database["CONN_HEALTH_CHECKS"] = True
     return {"default": database}
