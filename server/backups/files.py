@@ -43,6 +43,8 @@ def store_file(
     with transaction.atomic():
         if existing := _admit_upload(account, pattern_id, sha256, content.size):
             return existing
+        if deletion.due_at <= timezone.now():
+            raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The storage write timed out.")
         deletion.delete()
         return account.backup_files.create(
             pattern_id=pattern_id, storage_name=storage_name, size=content.size, sha256=sha256

@@ -111,6 +111,13 @@ def test_a_failed_storage_write_does_not_count_as_uploaded(phone, monkeypatch):
     assert get_error(phone.put_records(file_ids=[PATTERN_ID])) == (422, "files_missing")
 
 
+def test_a_write_that_outlasts_its_pending_deletion_is_not_recorded(phone, monkeypatch):
+    monkeypatch.setattr("backups.files.MAX_STORAGE_WRITE_DURATION", timedelta(0))
+
+    assert get_error(phone.put_file()) == (503, "service_unavailable")
+    assert not BackupFile.objects.exists()
+
+
 def test_an_upload_during_account_deletion_leaves_no_file(phone, monkeypatch, storage_directory):
     save_file = default_storage.save
 
