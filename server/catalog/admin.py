@@ -22,14 +22,17 @@ class CatalogThreadInline(admin.TabularInline[CatalogThread, CatalogEntry]):
     model = CatalogThread
     form = CatalogThreadForm
     extra = 0
-    formfield_overrides = {models.JSONField: {"widget": forms.TextInput}}
+    formfield_overrides = {
+        models.CharField: {"widget": forms.TextInput(attrs={"size": 10})},
+        models.JSONField: {"widget": forms.TextInput},
+    }
 
 
 @admin.register(CatalogEntry)
 class CatalogEntryAdmin(admin.ModelAdmin[CatalogEntry]):
     list_display = ["title", "collection", "format", "difficulty", "position", "is_published"]
     list_filter = ["is_published", "collection", "format"]
-    search_fields = ["search_text", "slug"]
+    search_fields = ["title", "search_text", "slug"]
     prepopulated_fields = {"slug": ["title"]}
     inlines = [CatalogThreadInline]
     actions = ["withdraw_entries", "publish_entries"]

@@ -54,6 +54,12 @@ def test_an_added_entry_can_be_found_and_downloaded(operator, guest):
     assert entry["fileSha256"] == hashlib.sha256(b"binary pattern").hexdigest()
 
 
+def test_the_admin_search_finds_a_title_with_accents(operator):
+    add_entry(operator, title="Blåbær")
+
+    assert operator.get(ENTRIES_PATH, {"q": "Blåbær"}).context["cl"].result_count == 1
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_message"),
     [
