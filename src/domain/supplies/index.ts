@@ -1,4 +1,5 @@
 export * from './dmcColors';
+export * from './edits';
 export * from './forms';
 export * from './ownership';
 export * from './parseThreadList';

@@ -1,13 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ComponentProps } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, EmptyState } from '@/components/common';
 import { useBottomInset } from '@/components/layout';
 import { SPACING } from '@/constants/theme';
-
-/** In points. In a shorter window, an illustration would push the actions below the tab bar. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 /** A padded `FlashList` that returns to its top when `query` changes. */
 export function SupplyList<Item>({ query, ...listProps }: FlashListProps<Item> & { query?: string }) {
@@ -27,8 +24,14 @@ export function SupplyList<Item>({ query, ...listProps }: FlashListProps<Item> &
 }
 
 export function SupplyEmptyState({ motif, icon, ...stateProps }: ComponentProps<typeof EmptyState>) {
-  const { height } = useWindowDimensions();
-  return <EmptyState isCompact {...(height >= MIN_ILLUSTRATED_HEIGHT && { motif, icon })} {...stateProps} />;
+  const isShortWindow = useIsShortWindow();
+  return (
+    <EmptyState
+      isCompact
+      {...(!isShortWindow && { motif, icon, style: { marginTop: SPACING.lg } })}
+      {...stateProps}
+    />
+  );
 }
 
 interface NoResultsProps {

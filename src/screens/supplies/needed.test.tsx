@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { StitchShape } from '@/domain/pattern';
 import { buildChart } from '@dev/charts';
@@ -91,6 +91,9 @@ describe('needed for a project', () => {
     await pressButton('Another project');
     await typeInto('Search your projects', 'lot');
     await pressButton(/^Lotus/);
+    await waitForElementToBeRemoved(() =>
+      screen.queryByText('Needed for which project?', { includeHiddenElements: true }),
+    );
     expect(await screen.findByText('DMC 797')).toBeOnTheScreen();
   });
 

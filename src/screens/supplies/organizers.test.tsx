@@ -124,6 +124,51 @@ describe('the thread list', () => {
   });
 });
 
+describe('a change that syncs meanwhile', () => {
+  async function syncFields(app, collection, id, fields) {
+    const record = { ...getRecords(app)[collection][id], id, ...fields };
+    await act(() => app.runtime.store.dispatch(saveRecords([putRecord(collection, record)])));
+  }
+
+  it('survives the save of another field', async () => {
+    const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
+    await pressButton(/^DMC 310/);
+    await typeInto('Notes', 'Box 4');
+    await syncFields(app, 'threads', 'dmc 310', { skeinsOwned: 5 });
+    await pressButton('Save');
+    expect(getRecords(app).threads['dmc 310']).toMatchObject({ notes: 'Box 4', skeinsOwned: 5 });
+  });
+
+  it('survives in a fabric whose size the form shows rounded', async () => {
+    const app = await openSupplies(({ store }) =>
+      store.dispatch(saveRecords([putRecord('fabrics', FABRIC)])),
+    );
+    await app.user.press(screen.getByRole('radio', { name: 'Fabrics' }));
+    await pressButton(/^32-count linen/);
+    await typeInto('Pieces', '2');
+    await syncFields(app, 'fabrics', 'linen', { widthCm: 30 });
+    await pressButton('Save');
+    expect(getRecords(app).fabrics.linen).toMatchObject({ quantity: 2, widthCm: 30 });
+  });
+
+  it('survives an undo, which says so', async () => {
+    const app = await openSupplies();
+    await submitThread('310');
+    await syncFields(app, 'threads', 'dmc 310', { skeinsOwned: 5 });
+    await pressButton('Undo');
+    expect(getRecords(app).threads['dmc 310']).toMatchObject({ skeinsOwned: 5 });
+    expect(screen.getByText('Changes made since then were kept')).toBeOnTheScreen();
+  });
+
+  it('gives the duplicate prompt if it adds the thread while the Paywall is open', async () => {
+    const app = await openSupplies((runtime) => seedThreads(runtime, listCodes(30)));
+    await submitThread('310');
+    await act(() => seedThreads(app.runtime, { 310: 5 }));
+    await pressButton(/^Buy for/);
+    expect(await screen.findByText(/It is in your threads with 5 skeins/)).toBeOnTheScreen();
+  });
+});
+
 describe('the free limit', () => {
   it('opens the Paywall for a 31st thread and saves nothing', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, listCodes(30)));

@@ -10,7 +10,7 @@ import { saveRevertibly, selectBlockedCollection, selectInventory } from '@/stor
 interface SupplyChanges {
   /**
    * Saves the changes and shows `message` with an undo action. If they exceed the free tier, it opens the Paywall
-   * first, and calls `createChanges` again after a purchase. Resolves to whether the changes were made.
+   * first, and calls `createChanges` again after a purchase. Resolves to whether any change was made.
    */
   saveChanges(createChanges: (inventory: Inventory) => RecordChange[], message: string): Promise<boolean>;
   deleteItem(collection: SupplyCollection, id: string, title: string): void;
@@ -24,7 +24,10 @@ export function useSupplyChanges(): SupplyChanges {
   return useMemo(() => {
     function saveWithUndo(changes: RecordChange[], message: string, tone: 'info' | 'success'): void {
       const revertChanges = store.dispatch(saveRevertibly(changes));
-      toast.show({ message, tone, action: { label: 'Undo', onPress: revertChanges } });
+      const undoChanges = () => {
+        if (revertChanges().hasLaterChanges) toast.show({ message: 'Changes made since then were kept' });
+      };
+      toast.show({ message, tone, action: { label: 'Undo', onPress: undoChanges } });
     }
     return {
       async saveChanges(createChanges, message) {
@@ -34,6 +37,7 @@ export function useSupplyChanges(): SupplyChanges {
           if (!(await requestPremium(blockedCollection))) return false;
           changes = createChanges(selectInventory(store.getState()));
         }
+        if (changes.length === 0) return false;
         saveWithUndo(changes, message, 'success');
         return true;
       },

@@ -1,5 +1,5 @@
 import { deleteRecord, putRecord, type RecordChange } from '@/domain/records';
-import { addSkeins, listRequirements, type Requirement } from '@/domain/supplies';
+import { addSkeins, hasLaterChange, listRequirements, revertSave, type Requirement } from '@/domain/supplies';
 import { runInSlices } from '@/formats/runInSlices';
 
 import { readProjectSnapshot } from '../projects';
@@ -7,21 +7,27 @@ import { saveRecords } from '../records';
 import type { AppThunk } from '../types';
 import { selectInventory } from './selectors';
 
-/** Saves `changes`, and returns the function that reverts them. */
-export function saveRevertibly(changes: readonly RecordChange[]): AppThunk<() => void> {
+/** Saves `changes`, and returns the function that reverts them. It keeps later changes and reports if it found any. */
+export function saveRevertibly(
+  changes: readonly RecordChange[],
+): AppThunk<() => { hasLaterChanges: boolean }> {
   return (dispatch, getState) => {
-    const { records } = getState();
-    const originals = changes.map(({ collection, id }) => ({
-      collection,
-      id,
-      record: records[collection][id],
-    }));
+    const previousRecords = getState().records;
     void dispatch(saveRecords(changes));
     return () => {
-      const inverseChanges = originals.map(({ collection, id, record }) =>
-        record ? putRecord(collection, record) : deleteRecord(collection, id),
-      );
+      const histories = changes.map(({ collection, id, record }) => ({
+        collection,
+        id,
+        previous: previousRecords[collection][id],
+        saved: record ?? undefined,
+        current: getState().records[collection][id],
+      }));
+      const inverseChanges = histories.map(({ collection, id, ...history }) => {
+        const record = revertSave(history);
+        return record ? putRecord(collection, record) : deleteRecord(collection, id);
+      });
       void dispatch(saveRecords(inverseChanges));
+      return { hasLaterChanges: histories.some(hasLaterChange) };
     };
   };
 }

@@ -15,7 +15,7 @@ import { useSupplyChanges } from '../useSupplyChanges';
 
 export function BeadFormScreen({ route }: RootScreenProps<'BeadForm'>) {
   const { saveChanges } = useSupplyChanges();
-  const { record: bead, isReadOnly, getBaseFields } = useEditedRecord('beads', route.params?.beadId);
+  const { record: bead, isReadOnly, buildRecord } = useEditedRecord('beads', route.params?.beadId);
   const initial = bead ?? route.params;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(beadFormSchema),
@@ -34,7 +34,7 @@ export function BeadFormScreen({ route }: RootScreenProps<'BeadForm'>) {
 
   const saveBead = handleSubmit(async (fields) => {
     const isSaved = await saveChanges(
-      () => [putRecord('beads', { ...getBaseFields(), ...fields })],
+      () => [putRecord('beads', buildRecord(fields))],
       `${describeIdentity(fields)} ${bead ? 'saved' : 'added'}`,
     );
     if (isSaved) exit.closeForm();

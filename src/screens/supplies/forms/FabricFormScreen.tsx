@@ -20,7 +20,7 @@ import { useSupplyChanges } from '../useSupplyChanges';
 export function FabricFormScreen({ route }: RootScreenProps<'FabricForm'>) {
   const { saveChanges } = useSupplyChanges();
   const unit = useAppSelector((state) => state.settings.unit);
-  const { record: fabric, isReadOnly, getBaseFields } = useEditedRecord('fabrics', route.params?.fabricId);
+  const { record: fabric, isReadOnly, buildRecord } = useEditedRecord('fabrics', route.params?.fabricId);
   const schema = useMemo(() => createFabricFormSchema(unit, fabric), [fabric, unit]);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(schema),
@@ -40,7 +40,7 @@ export function FabricFormScreen({ route }: RootScreenProps<'FabricForm'>) {
 
   const saveFabric = handleSubmit(async (fields) => {
     const isSaved = await saveChanges(
-      () => [putRecord('fabrics', { ...getBaseFields(), ...fields })],
+      () => [putRecord('fabrics', buildRecord(fields))],
       `${describeFabric(fields)} ${fabric ? 'saved' : 'added'}`,
     );
     if (isSaved) exit.closeForm();

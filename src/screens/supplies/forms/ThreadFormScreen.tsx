@@ -46,7 +46,7 @@ export function ThreadFormScreen({ route, navigation }: RootScreenProps<'ThreadF
   const store = useAppStore();
   const dialog = useDialog();
   const { saveChanges } = useSupplyChanges();
-  const { record: thread, isReadOnly, getBaseFields } = useEditedRecord('threads', route.params?.threadId);
+  const { record: thread, isReadOnly, buildRecord } = useEditedRecord('threads', route.params?.threadId);
   const form = useForm({
     resolver: zodResolver(threadFormSchema),
     defaultValues: getInitialInput(thread, route.params),
@@ -71,16 +71,19 @@ export function ThreadFormScreen({ route, navigation }: RootScreenProps<'ThreadF
 
   async function saveThread(fields: ThreadOutput): Promise<void> {
     const id = getThreadKey(fields);
-    const existing = selectInventory(store.getState()).threads[id];
-    if (existing && id !== thread?.id) return offerExistingThread(existing);
+    const findDuplicate = () =>
+      id === thread?.id ? undefined : selectInventory(store.getState()).threads[id];
 
     // The id is the thread key, so another brand or code makes another record.
     const deletions = thread && thread.id !== id ? [deleteRecord('threads', thread.id)] : [];
+    // The callback checks for a duplicate, because one can sync while the Paywall is open.
     const isSaved = await saveChanges(
-      () => [...deletions, putRecord('threads', { ...getBaseFields(), ...fields, id })],
+      () => (findDuplicate() ? [] : [...deletions, putRecord('threads', { ...buildRecord(fields), id })]),
       `${describeIdentity(fields)} ${thread ? 'saved' : 'added'}`,
     );
-    if (isSaved) exit.closeForm();
+    if (isSaved) return exit.closeForm();
+    const duplicate = findDuplicate();
+    if (duplicate) await offerExistingThread(duplicate);
   }
 
   const hasCode = code.trim() !== '';

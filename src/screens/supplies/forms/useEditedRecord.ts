@@ -1,16 +1,18 @@
 import { useState } from 'react';
 
 import type { RecordOf } from '@/domain/records';
-import type { SupplyCollection } from '@/domain/supplies';
+import { applyEdits, type SupplyCollection } from '@/domain/supplies';
 import { useAppSelector, useAppStore, useDependencies } from '@/store/hooks';
 import { selectReadOnlySupplyIds } from '@/store/supplies';
+
+type FormFields<Name extends SupplyCollection> = Omit<RecordOf<Name>, 'id' | 'createdAt' | 'updatedAt'>;
 
 interface EditedRecord<Name extends SupplyCollection> {
   /** The record as it was when the form opened. Undefined in a form that adds one. */
   record: RecordOf<Name> | undefined;
   isReadOnly: boolean;
-  /** The fields that no form edits: those of `record`, or new ones. */
-  getBaseFields(): { id: string; createdAt: number };
+  /** Returns the record to save. A field that the user left unchanged takes any value that synced meanwhile. */
+  buildRecord(fields: FormFields<Name>): RecordOf<Name>;
 }
 
 export function useEditedRecord<Name extends SupplyCollection>(
@@ -24,9 +26,11 @@ export function useEditedRecord<Name extends SupplyCollection>(
   return {
     record,
     isReadOnly,
-    getBaseFields: () => ({
-      id: record?.id ?? crypto.createUuid(),
-      createdAt: record?.createdAt ?? Date.now(),
-    }),
+    buildRecord(fields) {
+      const base = record ?? { id: crypto.createUuid(), createdAt: Date.now(), updatedAt: Date.now() };
+      const edited = { ...base, ...fields } as RecordOf<Name>;
+      const current = store.getState().records[collection][base.id];
+      return record && current ? applyEdits(record, edited, current) : edited;
+    },
   };
 }

@@ -39,8 +39,10 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       overshootRight={false}
       renderRightActions={renderAction}
       onSwipeableOpen={() => {
-        onDelete();
         swipeableRef.current?.reset();
+        // Only `close` disables the open row's tap gesture, which would cancel presses once the row is recycled.
+        swipeableRef.current?.close();
+        onDelete();
       }}
     >
       {children}
