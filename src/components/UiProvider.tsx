@@ -8,6 +8,7 @@ import { DARK_THEME, LIGHT_THEME, type ThemePreference } from '@/constants/theme
 import { HapticsEnabledContext } from '@/hooks/useHaptics';
 import { ThemeContext } from '@/hooks/useTheme';
 
+import { ErrorBoundary } from './common/ErrorBoundary';
 import { DialogProvider } from './overlays/DialogProvider';
 import { SheetProvider } from './overlays/SheetProvider';
 import { ToastProvider } from './overlays/ToastProvider';
@@ -19,8 +20,8 @@ interface UiProviderProps {
 }
 
 /**
- * Provides the theme and the overlay hosts. From back to front, the layers are `children`, sheets, the
- * dialog and the toast. Sheet content renders here, so it can read only contexts provided above this one.
+ * Provides the theme, the overlay hosts and an error boundary. From back to front, the layers are `children`, sheets,
+ * the dialog and the toast. Sheet content renders here, so it can read only contexts provided above this one.
  */
 export function UiProvider({ themePreference, isHapticsEnabled, children }: UiProviderProps) {
   const systemScheme = useColorScheme();
@@ -35,7 +36,9 @@ export function UiProvider({ themePreference, isHapticsEnabled, children }: UiPr
             <KeyboardProvider>
               <ToastProvider>
                 <DialogProvider>
-                  <SheetProvider>{children}</SheetProvider>
+                  <ErrorBoundary>
+                    <SheetProvider>{children}</SheetProvider>
+                  </ErrorBoundary>
                 </DialogProvider>
               </ToastProvider>
             </KeyboardProvider>

@@ -34,7 +34,7 @@ export function Chip({ label, onPress, isSelected = false, icon, style }: ChipPr
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
           {label}
         </Text>
       </View>

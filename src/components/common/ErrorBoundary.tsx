@@ -8,7 +8,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-/** Replaces `children` with a retry screen after a render error. Requires `UiProvider` above it. */
+/** Replaces `children` with a retry screen after a render error. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
 

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SIZES } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { BaseTextInput } from './BaseTextInput';
@@ -37,6 +37,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       />
       {value !== '' && (
         <IconButton

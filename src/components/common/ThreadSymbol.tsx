@@ -1,9 +1,12 @@
 import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/theme';
+import { getSymbolFont } from '@/domain/symbols';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { getContrastingInk } from '../colorContrast';
+
+const SYMBOL_FONT_FAMILIES = { letters: FONT_FAMILIES.figure, symbols: FONT_FAMILIES.symbols };
 
 interface ThreadSymbolProps {
   /** The thread color as `#RRGGBB`. */
@@ -26,7 +29,17 @@ export function ThreadSymbol({ color, symbol, size = 42, style }: ThreadSymbolPr
       ]}
     >
       {symbol ? (
-        <Text allowFontScaling={false} style={[styles.symbol, { fontSize, color: getContrastingInk(color) }]}>
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.symbol,
+            {
+              fontFamily: SYMBOL_FONT_FAMILIES[getSymbolFont(symbol)],
+              fontSize,
+              color: getContrastingInk(color),
+            },
+          ]}
+        >
           {symbol}
         </Text>
       ) : null}
@@ -41,5 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.swatchOutline,
   },
-  symbol: { fontFamily: FONT_FAMILIES.symbols, includeFontPadding: false },
+  symbol: { includeFontPadding: false },
 }));

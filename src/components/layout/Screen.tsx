@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +10,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ContentColumn, ContentWidthContext } from './ContentColumn';
 import { useBottomInset } from './useBottomInset';
+import { useToastClearance } from './useToastClearance';
 
 interface ScreenProps {
   /** A `ScreenHeader` or `StackHeader`, which covers the top safe area and styles the status bar. */
@@ -85,9 +88,12 @@ function ScreenFrame({
 }: ScreenProps & { onFooterHeightChange?: (height: number) => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ContentWidthContext value={isWide ? SIZES.gridMaxWidth : SIZES.contentMaxWidth}>
       <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
+        {isInNavigator && <ToastClearance footerHeight={footer ? footerHeight : 0} />}
         {header}
         {children}
         {footer ? (
@@ -97,7 +103,10 @@ function ScreenFrame({
           >
             <ContentColumn>
               <View
-                onLayout={(event) => onFooterHeightChange?.(event.nativeEvent.layout.height)}
+                onLayout={({ nativeEvent: { layout } }) => {
+                  setFooterHeight(layout.height);
+                  onFooterHeightChange?.(layout.height);
+                }}
                 style={styles.footerContent}
               >
                 {footer}
@@ -108,6 +117,14 @@ function ScreenFrame({
       </View>
     </ContentWidthContext>
   );
+}
+
+/** A component, because the start-up failure screen has no navigator and so must not call the hook. */
+function ToastClearance({ footerHeight }: { footerHeight: number }) {
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  useToastClearance(tabBarHeight ?? insets.bottom + footerHeight);
+  return null;
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({

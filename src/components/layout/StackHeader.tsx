@@ -51,7 +51,7 @@ export function StackHeader({
                   <Text
                     variant="section"
                     accessibilityRole="header"
-                    numberOfLines={1}
+                    numberOfLines={subtitle ? 1 : 2}
                     maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                   >
                     {title}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/theme';
@@ -20,6 +20,9 @@ const ROUTE_ICONS: Record<string, { selected: IconName; unselected: IconName }> 
   Goals: { selected: 'flame', unselected: 'flame-outline' },
   More: { selected: 'ellipsis-horizontal-circle', unselected: 'ellipsis-horizontal-circle-outline' },
 };
+
+/** iOS has no trait for `tablist`, and Android rejects `tabbar`. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const INDICATOR_SPRING = { duration: 300, dampingRatio: 0.7 };
 
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, 0) }]}
     >
       <ContentColumn>
-        <View accessibilityRole="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_BAR_ROLE} style={styles.tabs}>
           {state.routes.map((route, index) => (
             <Tab
               key={route.key}

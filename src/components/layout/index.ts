@@ -9,3 +9,4 @@ export { useBottomInset } from './useBottomInset';
 export { useColumnCount } from './useColumnCount';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useNavigationTheme } from './useNavigationTheme';
+export { useToastClearance } from './useToastClearance';

@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -58,6 +58,9 @@ export function SheetPanel({
   };
   useBackButton(isOpen, requestClose);
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
@@ -79,7 +82,6 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

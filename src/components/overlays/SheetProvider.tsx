@@ -23,13 +23,14 @@ export function useSheetRegistration(isOpen: boolean): void {
   }, [isOpen, setOpenSheetCount]);
 }
 
-/** Hosts sheets above `children`, and hides `children` from TalkBack, which ignores `aria-modal`. */
+/** Hosts sheets above `children`, and hides `children` from screen readers, because `View` ignores `aria-modal`. */
 export function SheetProvider({ children }: { children: ReactNode }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <PortalProvider>
         <View
+          accessibilityElementsHidden={openSheetCount > 0}
           importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
           collapsable={false}
           style={styles.content}

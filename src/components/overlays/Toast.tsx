@@ -11,8 +11,8 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-/** The distance from the bottom safe area that clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 88;
+/** Assumed above the bottom safe area on a screen that does not call `useToastClearance`. */
+const DEFAULT_BAR_HEIGHT = 76;
 
 const TONE_APPEARANCES = {
   info: { icon: 'information-circle', color: 'onHeaderMuted' },
@@ -26,12 +26,21 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export function Toast({ message, tone = 'info', action, onHide }: ToastOptions & { onHide: () => void }) {
+interface ToastProps extends ToastOptions {
+  /** The height of the focused screen's bottom bar, safe area included. */
+  clearanceHeight: number | undefined;
+  onHide: () => void;
+}
+
+export function Toast({ message, tone = 'info', action, clearanceHeight, onHide }: ToastProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SPACING.lg);
+  const barHeight =
+    clearanceHeight === undefined ? DEFAULT_BAR_HEIGHT : Math.max(0, clearanceHeight - insets.bottom);
+  // A footer moves up with the keyboard.
+  const bottom = Math.max(insets.bottom, keyboardHeight) + barHeight + SPACING.md;
   const { icon, color } = TONE_APPEARANCES[tone];
   return (
     // A toast without an action does not intercept touches on the controls below it.

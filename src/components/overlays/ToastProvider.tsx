@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useEffectEvent,
@@ -24,6 +25,15 @@ export interface ToastApi {
 
 const ToastContext = createContext<ToastApi | null>(null);
 
+/** Returns the function that removes the clearance again. */
+type RegisterClearance = (height: number) => () => void;
+
+const ClearanceContext = createContext<RegisterClearance>(() => () => undefined);
+
+export function useClearanceRegistry(): RegisterClearance {
+  return useContext(ClearanceContext);
+}
+
 export function useToast(): ToastApi {
   const toast = useContext(ToastContext);
   if (!toast) throw new Error('useToast requires a UiProvider ancestor.');
@@ -38,6 +48,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     () => ({ show: (options) => setToast({ ...options }), hide: () => setToast(null) }),
     [],
   );
+
+  // An object, because a screen can register before the previous screen removes an equal height.
+  const [clearance, setClearance] = useState<{ height: number } | null>(null);
+  const registerClearance = useCallback<RegisterClearance>((height) => {
+    const registration = { height };
+    setClearance(registration);
+    return () => setClearance((current) => (current === registration ? null : current));
+  }, []);
 
   const announceToast = useEffectEvent(({ message, tone }: ToastOptions) => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -55,8 +73,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={api}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} onHide={api.hide} />}
+      <ClearanceContext value={registerClearance}>{children}</ClearanceContext>
+      {toast && (
+        <Toast key={toast.message} {...toast} clearanceHeight={clearance?.height} onHide={api.hide} />
+      )}
     </ToastContext>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
@@ -108,7 +108,7 @@ describe('dialog', () => {
   test('a second dialog is queued until the first one closes', async () => {
     renderTrigger(({ dialog }) => ['First', 'Second'].forEach((title) => dialog.alert({ title })));
     await pressButton('Open');
-    expect(screen.queryByText('Second')).toBeNull();
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
 
     await pressButton('OK');
     expect(screen.getByText('Second')).toBeOnTheScreen();
@@ -117,7 +117,7 @@ describe('dialog', () => {
   test('a dialog hides the content below it from screen readers', async () => {
     await openDialog('confirm', confirmOptions);
 
-    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Open' })).not.toBeOnTheScreen();
   });
 });
 
@@ -133,7 +133,7 @@ describe('toast', () => {
     expect(screen.getByText('Saved')).toBeOnTheScreen();
 
     act(() => jest.runOnlyPendingTimers());
-    expect(screen.queryByText('Saved')).toBeNull();
+    expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
   });
 
   test('pressing the action calls it and hides the toast', async () => {
@@ -142,7 +142,7 @@ describe('toast', () => {
     await pressButton('Undo');
 
     expect(onPress).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('Archived')).toBeNull();
+    expect(screen.queryByText('Archived')).not.toBeOnTheScreen();
   });
 });
 
@@ -153,12 +153,34 @@ describe('sheet', () => {
     expect(screen.getByText('DMC 310')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['VoiceOver', 'accessibilityElementsHidden', true],
+    ['TalkBack', 'importantForAccessibility', 'no-hide-descendants'],
+  ])('an open sheet hides the screen below it from %s', async (_screenReader, propName, value) => {
+    await openSheet();
+
+    const hiddenView = screen.UNSAFE_getByProps({ [propName]: value, collapsable: false });
+    expect(within(hiddenView).getByText('Open', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('a render error in a sheet shows the fallback screen', async () => {
+    // React logs each error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    function FailingText() {
+      throw new Error('Render failed.');
+    }
+    await openSheet({ trailingText: <FailingText /> });
+    consoleError.mockRestore();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
   test('pressing the backdrop unmounts the children after the closing animation', async () => {
     await openSheet();
     await pressButton('Close sheet');
     act(() => jest.runOnlyPendingTimers());
 
-    expect(screen.queryByText('DMC 310', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('DMC 310', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   test('a sheet reopened during its closing animation stays open', async () => {
@@ -185,7 +207,7 @@ describe('sheet', () => {
       const [, handleBackPress] = addEventListener.mock.lastCall;
       await act(async () => handleBackPress());
 
-      expect(screen.queryByText('DMC 310')).toBeNull();
+      expect(screen.queryByText('DMC 310')).not.toBeOnTheScreen();
     });
   }
 });
