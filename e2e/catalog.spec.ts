@@ -5,6 +5,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import type { CatalogEntry, CatalogPage } from '@/api';
 import { readPattern } from '@/formats';
 
+import { restartOffline } from './catalogOffline';
 import { expect, getServerUrls, test } from './support';
 import { readProject, tapCell } from './viewerChart';
 
@@ -64,8 +65,7 @@ test('a thumbnail that was never on screen shows offline after a restart', async
   await phone.launch();
   await page.getByRole('tab', { name: 'Patterns' }).tap();
   await page.waitForFunction((count) => crosslet.services.files.entries.size === count, entries.length);
-  await phone.restart();
-  await phone.setOnline(false);
+  await restartOffline(phone);
 
   await page.getByRole('tab', { name: 'Patterns' }).tap();
   await page.getByRole('searchbox', { name: 'Search free patterns' }).fill(title);

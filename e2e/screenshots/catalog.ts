@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { seedDesign } from '@dev/demo/seedDesign';
 
+import { restartOffline } from '../catalogOffline';
 import { defineScene } from '../support';
 
 const LIST_URL = /\/catalog(\/collections)?(\?|$)/;
@@ -80,16 +81,14 @@ defineScene('catalog-offline', async ({ phone, page, capture }) => {
   await capture('server-error');
 
   await page.unroute(LIST_URL);
-  await phone.restart();
-  await phone.setOnline(false);
+  await restartOffline(phone);
   await page.getByRole('tab', { name: 'Patterns' }).tap();
   await capture('first-launch');
 
   await phone.setOnline(true);
   await getButton(page, 'Flowers').waitFor();
   await page.waitForFunction(() => crosslet.services.files.entries.size >= 40);
-  await phone.restart();
-  await phone.setOnline(false);
+  await restartOffline(phone);
   await openCatalog(page);
   await capture('cached');
   await getButton(page, /^Winter Robin,/).tap();

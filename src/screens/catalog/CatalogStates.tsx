@@ -1,7 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Banner, Button, EmptyState } from '@/components/common';
 import { hasFacets, type CatalogFilter } from '@/domain/catalog';
 
 import type { CatalogFailure } from './queries/useRecovery';
+
+/** In a shorter window, the tab bar would cover the button of a full-size state. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 interface FailureProps {
   failure: CatalogFailure;
@@ -26,16 +31,14 @@ export function FailureBanner({ failure, onRetry }: FailureProps) {
 
 /** Replaces the content when nothing is cached. */
 export function FailureState({ failure, isRetrying, onRetry }: FailureProps & { isRetrying: boolean }) {
+  const { height } = useWindowDimensions();
   const isOffline = failure === 'offline';
   return (
     <EmptyState
+      isCompact={height < MIN_FULL_SIZE_HEIGHT}
       motif={isOffline ? 'cloud' : 'bobbin'}
       title={isOffline ? 'Connect to see free patterns' : 'The patterns didn’t load'}
-      message={
-        isOffline
-          ? 'They’ll appear as soon as you’re online, and after that you can browse them anywhere.'
-          : 'Something went wrong on our side. Your own projects aren’t affected.'
-      }
+      message={isOffline ? 'They’ll appear once you’re online.' : 'Something went wrong on our side.'}
     >
       <Button label="Try again" icon="refresh" variant="secondary" isLoading={isRetrying} onPress={onRetry} />
     </EmptyState>

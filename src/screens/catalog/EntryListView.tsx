@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  state: { padding: SPACING.lg },
+  state: { paddingHorizontal: SPACING.lg },
 });

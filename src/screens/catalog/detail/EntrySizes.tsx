@@ -22,7 +22,7 @@ export function EntrySizes({ entry: { width, height } }: { entry: CatalogEntry }
     <MenuGroup>
       <DetailRow label="Chart size" value={`${width} × ${height} stitches`} />
       <DetailRow label={`On ${DEFAULT_FABRIC_COUNT}-count`} value={formatSize(getDesignSize(plan), unit)} />
-      <DetailRow label="Fabric, with margins" value={formatSize(getCutSize(plan), unit)} />
+      <DetailRow label="Fabric to cut" value={formatSize(getCutSize(plan), unit)} />
     </MenuGroup>
   );
 }
