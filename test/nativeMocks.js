@@ -27,6 +27,9 @@ jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({
   useScrollableSetter: () => undefined,
 }));
 
+// `Animated` then finishes at once. Otherwise the goal ring renders on timers, outside `act`.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
+
 // If `Buffer` exists when @exodus/bytes loads, it mistakes Expo's UTF-8-only TextDecoder for Node's.
 // Phones have no `Buffer`, so hiding it selects the code that they run.
 const nodeBuffer = global.Buffer;

@@ -62,7 +62,7 @@ test('text that is not an email address gets a message at the field', async () =
 test.each([
   ['offline', /Check your connection/],
   ['timeout', /too slow/],
-  [new ApiError('rate_limited', '', { retryAfterSeconds: 90 }), /wait 2 minutes/],
+  [new ApiError('rate_limited', 'rate_limited', { retryAfterSeconds: 90 }), /wait 2 minutes/],
 ])('a code request that fails with %s says what to do', async (failure, message) => {
   const app = await renderApp();
   app.api.connection.failure = failure;

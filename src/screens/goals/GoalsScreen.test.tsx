@@ -4,7 +4,7 @@ import { buildChart } from '@dev/charts';
 import { seedProject } from '@dev/testing';
 import { renderApp } from '@dev/testing/renderApp';
 import { seedGoal, seedLog } from '@dev/testing/seedHistory';
-import { dragOverChart, openProject, pressControl } from '@dev/testing/viewer';
+import { openProject, pressControl, tapCell } from '@dev/testing/viewer';
 
 const chart = buildChart(Array(11).fill('a'.repeat(10)));
 
@@ -29,7 +29,8 @@ test('acceptance 9: marking 100 stitches the day after a met goal fills the ring
   await pressControl('Projects', 'tab');
   await openProject('Robin');
   await pressControl(/Drag/);
-  for (let y = 0; y < 10; y++) await dragOverChart([0.5, y + 0.5], [9.5, y + 0.5]);
+  await pressControl('10 × 10', 'radio');
+  await tapCell(4, 4);
   await pressControl('Back');
   await pressControl('Goals', 'tab');
 
