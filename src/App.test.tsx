@@ -32,6 +32,13 @@ test('a record that fails validation is reported', async () => {
   expect(await screen.findByText('1 saved item could not be read')).toBeOnTheScreen();
 });
 
+test('damage that the user has acknowledged is not reported at the next launch', async () => {
+  const app = await renderWithDamagedProject();
+  await app.user.press(await screen.findByRole('button', { name: 'OK' }));
+  await app.restart();
+  expect(screen.queryByText('1 saved item could not be read')).not.toBeOnTheScreen();
+});
+
 test('the files of a damaged record are kept', async () => {
   const { services } = await renderWithDamagedProject();
   expect(await services.files.list('projects')).toHaveLength(1);

@@ -1,32 +1,26 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, useDialog } from '@/components/common';
-import { formatQuantity } from '@/domain/text';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { Icon, Text } from '@/components/common';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
+
+import { useDamageReport } from './useDamageReport';
 
 /** Reports damaged data once, and shows a bar above every screen for as long as saving fails. */
 export function StorageNotices({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const dialog = useDialog();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isSaveFailing = useAppSelector((state) => state.device.isSaveFailing);
-  const damagedValueCount = useAppSelector((state) => state.device.damagedValueCount);
   const contentInsets = useMemo(
     () => (isSaveFailing ? { ...insets, top: 0 } : insets),
     [insets, isSaveFailing],
   );
 
-  useEffect(() => {
-    if (damagedValueCount === 0) return;
-    void dialog.alert({
-      title: `${formatQuantity(damagedValueCount, 'saved item')} could not be read`,
-      message:
-        'Nothing has been deleted, and everything else works as usual. Updating Crosslet or restoring a backup can bring back what is missing.',
-    });
-  }, [damagedValueCount, dialog]);
+  useDamageReport();
 
   return (
     <View style={styles.fill}>
@@ -37,6 +31,7 @@ export function StorageNotices({ children }: { children: ReactNode }) {
             { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
           ]}
         >
+          <StatusBar style={isDark ? 'dark' : 'light'} />
           <View
             accessible
             accessibilityRole="alert"
