@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Banner, Button, EmptyState, FormTextField } from '@/components/common';
 import { FormScreen, StackHeader } from '@/components/layout';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { requestSignInCode } from '@/store/account';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -27,6 +28,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const dispatch = useAppDispatch();
+  const isShort = useIsShortWindow();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
@@ -49,7 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     >
       <EmptyState
         isCompact
-        motif="cloud"
+        motif={isShort ? undefined : 'cloud'}
         title="Keep every stitch safe"
         message="Sign in to back up your work or bring it to this device. Everything already here is kept."
       />

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, useDialog, useToast } from '@/components/common';
 import { FormScreen, StackHeader } from '@/components/layout';
+import { SPACING } from '@/constants/theme';
 import {
   DEFAULT_FABRIC_COUNT,
   DEFAULT_MARGIN_INCHES,
@@ -11,6 +13,7 @@ import {
 } from '@/domain/fabric';
 import type { FabricPlan, Project } from '@/domain/records';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectReadOnlyProjectIds } from '@/store/entitlement';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
@@ -44,6 +47,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const dialog = useDialog();
   const toast = useToast();
   const haptics = useHaptics();
+  const isCompact = useIsCompactHeight();
   const projects = useAppSelector(selectProjects);
   const readOnlyIds = useAppSelector(selectReadOnlyProjectIds);
   const project = projects.find(({ id }) => id === route.params?.projectId);
@@ -66,28 +70,42 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
     toast.show({ tone: 'success', message: `Saved to ${target.name}` });
   }
 
+  const saveButton = targets.length > 0 && (
+    <Button
+      label="Save to project"
+      icon="bookmark-outline"
+      isDisabled={!plan}
+      onPress={() => plan && void savePlan(plan)}
+    />
+  );
+
+  // In landscape, a pinned footer and the keyboard would leave no room for the fields.
   return (
     <FormScreen
       header={<StackHeader title="Fabric calculator" subtitle={project?.name} />}
-      footer={
-        targets.length > 0 && (
-          <Button
-            label="Save to project"
-            icon="bookmark-outline"
-            isDisabled={!plan}
-            onPress={() => plan && void savePlan(plan)}
-          />
-        )
-      }
+      footer={!isCompact && saveButton}
     >
-      <CutSummary plan={plan} />
-      <CalculatorFields
-        input={input}
-        errors={errors}
-        onChange={(fields) => setInput({ ...input, ...fields })}
-      />
+      <View style={[styles.stack, isCompact && styles.row]}>
+        <View style={[styles.stack, isCompact && styles.column]}>
+          <CutSummary plan={plan} />
+          {isCompact && saveButton}
+        </View>
+        <View style={isCompact && styles.column}>
+          <CalculatorFields
+            input={input}
+            errors={errors}
+            onChange={(fields) => setInput({ ...input, ...fields })}
+          />
+        </View>
+      </View>
       {plan && <PurchaseAdvice plan={plan} />}
       {plan && <FittingFabrics plan={plan} />}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.lg },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -43,6 +43,7 @@ export function RecentDaysChart({ days, goal }: RecentDaysChartProps) {
 
   function getBarColor(day: DayProgress, index: number): string {
     if (index === days.length - 1) return colors.accent;
+    if (day === selectedDay) return colors.primary;
     return day.isMet || (!day.goal && amounts[index] > 0) ? colors.primary : colors.barMuted;
   }
 
@@ -68,7 +69,7 @@ export function RecentDaysChart({ days, goal }: RecentDaysChartProps) {
             accessibilityRole="button"
             accessibilityLabel={`${format(parseLocalDate(day.date), 'd MMMM')}: ${describeDay(day, type)}`}
             onPress={() => toggleDay(day.date)}
-            style={[styles.column, day === selectedDay && styles.selectedColumn]}
+            style={[styles.column, selectedDay && day !== selectedDay && styles.unselectedColumn]}
           >
             <View
               style={[
@@ -115,7 +116,7 @@ export function RecentDaysChart({ days, goal }: RecentDaysChartProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
   card: { gap: spacing.sm, borderRadius: radii.lg },
   labels: {
     flexDirection: 'row',
@@ -125,8 +126,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     columnGap: spacing.sm,
   },
   plot: { flexDirection: 'row', height: PLOT_HEIGHT, marginTop: spacing.xs },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: radii.sm },
-  selectedColumn: { backgroundColor: colors.primaryTint },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  unselectedColumn: { opacity: 0.35 },
   bar: { width: '64%', maxWidth: 12, borderRadius: radii.pill },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   invitation: { justifyContent: 'center', paddingTop: spacing.lg },

@@ -9,9 +9,13 @@ function StreakCard({ icon, label, dayCount }: { icon: IconName; label: string; 
   const days = formatQuantity(dayCount, 'day');
   return (
     <Card style={styles.card}>
-      <Icon name={icon} size={24} tone="accent" />
-      <View accessible accessibilityLabel={`${label}: ${days}`} style={styles.labels}>
-        <Text variant="name">{days}</Text>
+      <View accessible accessibilityLabel={`${label}: ${days}`}>
+        <View style={styles.value}>
+          <Icon name={icon} tone="accent" />
+          <Text variant="name" style={styles.days}>
+            {days}
+          </Text>
+        </View>
         <Text variant="caption" tone="muted">
           {label}
         </Text>
@@ -31,13 +35,7 @@ export function StreakCards({ streaks }: { streaks: Streaks }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADII.md,
-  },
-  labels: { flex: 1 },
+  card: { flex: 1, paddingVertical: SPACING.md, borderRadius: RADII.md },
+  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xxs },
+  days: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { RADII, SPACING } from '@/constants/theme';
 const BENEFITS: { icon: IconName; label: string }[] = [
   { icon: 'albums-outline', label: 'As many patterns as you like' },
   { icon: 'color-palette-outline', label: 'Every thread, fabric and bead' },
-  { icon: 'cloud-done-outline', label: 'Cloud backup across your devices' },
+  { icon: 'cloud-done-outline', label: 'Cloud backup and sync' },
   { icon: 'layers-outline', label: 'Show and hide chart layers' },
 ];
 

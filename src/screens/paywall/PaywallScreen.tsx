@@ -9,6 +9,8 @@ import { FREE_ORGANIZER_ITEM_COUNT, FREE_PATTERN_COUNT } from '@/constants/limit
 import { RADII, SPACING } from '@/constants/theme';
 import type { PlanId, PremiumFeature } from '@/domain/entitlement';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import { purchasePlan, selectIsPremium } from '@/store/entitlement';
 import { useAppDispatch, useAppSelector, useDependencies } from '@/store/hooks';
@@ -46,6 +48,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const toast = useToast();
   const haptics = useHaptics();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactHeight();
+  const isShort = useIsShortWindow();
   const isPremium = useAppSelector(selectIsPremium);
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
@@ -97,7 +101,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       }
     >
       <View style={styles.hero}>
-        <HoopIllustration motif="star" size={116} />
+        {!isShort && <HoopIllustration motif="star" size={116} />}
         <Text variant="display" align="center" accessibilityRole="header">
           Stitch without limits
         </Text>
@@ -105,7 +109,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           {feature ? REASONS[feature] : 'Premium has room for every project.'}
         </Text>
       </View>
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {plans.isFetching && !plan && <Skeleton height={104} radius={RADII.md} />}
       {!plans.isFetching && plans.isError && (
         <Banner
@@ -130,6 +134,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           </Text>
         </>
       )}
+      {isCompact && <BenefitList />}
       <View style={styles.links}>
         <Button
           label="Terms"

@@ -20,6 +20,7 @@ export function SettingsScreen() {
   const settings = useAppSelector((state) => state.settings);
   return (
     <ScrollScreen header={<StackHeader title="Settings" />}>
+      <ReminderSettings />
       <MenuGroup title="Theme">
         <SegmentedControl
           accessibilityLabel="Theme"
@@ -38,7 +39,6 @@ export function SettingsScreen() {
           style={styles.segments}
         />
       </MenuGroup>
-      <ReminderSettings />
       <MenuGroup title="Feedback">
         <SwitchRow
           icon="pulse-outline"
