@@ -3,4 +3,4 @@ export { listOxsLosses, type OxsLoss } from './oxs/listOxsLosses';
 export { writeOxs, type WriteOxsOptions } from './oxs/writeOxs';
 export { PatternFileError, type PatternFileErrorCode } from './patternFileError';
 export { checkPatternFile, readPattern, type PatternFile } from './readPattern';
-export { isAbortError, type TaskOptions } from './runInSlices';
+export { isAbortError, runInSlices, yieldToEventLoop, type TaskOptions } from './runInSlices';

@@ -18,7 +18,12 @@ function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw Object.assign(new Error('The task was aborted'), { name: ABORT_ERROR_NAME });
 }
 
-/** Runs `steps`, returning to the event loop after each `SLICE_MILLISECONDS` so that frames and taps are handled. */
+/** Resolves in a later task, so that frames and taps are handled first. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Runs `steps`, returning to the event loop after each `SLICE_MILLISECONDS`. */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
   { onProgress, signal }: TaskOptions,
@@ -35,7 +40,7 @@ export async function runInSlices<Result>(
     fraction = Math.max(fraction, step.value ?? 0);
     if (performance.now() - sliceStartTime >= SLICE_MILLISECONDS) {
       onProgress?.(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       throwIfAborted(signal);
       sliceStartTime = performance.now();
     }

@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 
-import { renderPicture } from '@/chart/picture/renderPicture';
+import { renderPicture } from '@/chart/picture';
 import { useDialog, useToast } from '@/components/common';
 import { formatQuantity, toFileName } from '@/domain/text';
 import { listOxsLosses, writeOxs, type OxsLoss } from '@/formats';
@@ -71,7 +71,7 @@ export function useProjectSharing(): ProjectSharing {
     }
 
     async function createOxsFile({ project, chart, doneMask }: ProjectSnapshot): Promise<SharedFile | null> {
-      const losses = listOxsLosses(chart);
+      const losses = await listOxsLosses(chart);
       if (losses.length > 0 && !(await confirmLosses(losses))) return null;
       toast.show({ message: 'Preparing your chart…' });
       const bytes = await writeOxs(chart, doneMask, { title: project.name });

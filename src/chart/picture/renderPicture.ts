@@ -1,7 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import { countDoneStitches, type Chart, type DoneMask, type Steps } from '@/domain/pattern';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import { findStitchedBounds } from './cellPixels';
 import { createSurface, drawStitches, toSkiaColor } from './drawStitches';

@@ -1,4 +1,5 @@
 import type { Project } from '@/domain/records';
+import { yieldToEventLoop } from '@/formats';
 import type { FileStore } from '@/services';
 import { getProjectDirectory } from '@/storage';
 import { readProjectSnapshot } from '@/store/projects';
@@ -24,10 +25,6 @@ export interface Thumbnail {
 
 /** The end of each file store's queue. Thumbnails are drawn one at a time, so that one chart is in memory. */
 const queueTails = new WeakMap<FileStore, Promise<unknown>>();
-
-function delay(milliseconds: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, milliseconds));
-}
 
 /** Changes whenever the done mask does: by marking, a sync or a restore. */
 export function getThumbnailKey({ doneCount, lastStitchedAt }: Project): string {
@@ -88,12 +85,11 @@ export function loadThumbnail(
   return async (dispatch, _getState, { services: { files } }) => {
     const existingThumbnail = await findThumbnail(files, projectId, key);
     if (existingThumbnail) return existingThumbnail;
-    await delay(RENDER_DELAY_MS);
+    await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
     if (signal.aborted) return null;
     const queueTail = queueTails.get(files) ?? Promise.resolve();
     const rendering = queueTail.then(() => dispatch(renderThumbnail(projectId, key, signal)));
     // Small charts render without yielding, so the pause lets a frame through between two of them.
-    const yieldToEventLoop = () => delay(0);
     queueTails.set(files, rendering.then(yieldToEventLoop, yieldToEventLoop));
     return rendering;
   };

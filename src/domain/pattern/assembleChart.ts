@@ -59,7 +59,7 @@ function* copyCoordinates(
 
 /** `shapeCounts` holds `SHAPE_COUNT` stitch counts per thread. */
 function completeThreads(drafts: ThreadDraft[], shapeCounts: Uint32Array): PatternThread[] {
-  const countedThreads = drafts.map((draft, threadIndex) => {
+  const threads = drafts.map((draft, threadIndex): PatternThread => {
     const stitchCounts = createEmptyStitchCounts();
     let stitchCount = 0;
     for (let shape = 0; shape < SHAPE_COUNT; shape++) {
@@ -68,13 +68,33 @@ function completeThreads(drafts: ThreadDraft[], shapeCounts: Uint32Array): Patte
       stitchCounts[STITCH_TYPE_BY_SHAPE[shape]] += count;
       stitchCount += count;
     }
-    return { ...draft, stitchCount, stitchCounts };
+    const {
+      preferredSymbol: symbol = '',
+      brand,
+      code,
+      name,
+      rgb,
+      strands,
+      backstitchStrands,
+      blendParts,
+    } = draft;
+    return {
+      symbol,
+      brand,
+      code,
+      name,
+      rgb,
+      strands,
+      backstitchStrands,
+      blendParts,
+      stitchCount,
+      stitchCounts,
+    };
   });
-  const symbols = assignSymbols(countedThreads);
-  return countedThreads.map(({ preferredSymbol, ...thread }, index) => ({
-    symbol: symbols[index],
-    ...thread,
-  }));
+  const symbols = assignSymbols(
+    threads.map(({ symbol, rgb, stitchCount }) => ({ preferredSymbol: symbol, rgb, stitchCount })),
+  );
+  return threads.map((thread, index) => ({ ...thread, symbol: symbols[index] }));
 }
 
 /** Appends stitches to the arrays of a table, in order. */

@@ -92,7 +92,8 @@ export class StitchList {
     const end = start + points.length;
     if (end > this.coordinates.length)
       this.coordinates = resizeArray(this.coordinates, Float32Array, 2 * end);
-    this.coordinates.set(points, start);
+    const { coordinates } = this;
+    for (let offset = start; offset < end; offset++) coordinates[offset] = points[offset - start];
     this.coordinateOffsets[this.freeCount] = end;
   }
 

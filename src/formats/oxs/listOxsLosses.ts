@@ -1,12 +1,6 @@
-import {
-  processInBatches,
-  runSteps,
-  StitchShape,
-  type Chart,
-  type Steps,
-  type StitchTable,
-} from '@/domain/pattern';
+import { processInBatches, StitchShape, type Chart, type Steps, type StitchTable } from '@/domain/pattern';
 
+import { runInSlices } from '../runInSlices';
 import { CELL_POSITION_BITS, FreeStitchSet } from './duplicates';
 
 const BATCH_SIZE = 4096;
@@ -61,8 +55,8 @@ export function* findLossIndices(table: StitchTable): Steps<LossIndices> {
 }
 
 /** Lists what OXS cannot hold of `chart`. The list is empty for most charts. */
-export function listOxsLosses(chart: Chart): OxsLoss[] {
-  const indices = runSteps(findLossIndices(chart.stitches));
+export async function listOxsLosses(chart: Chart): Promise<OxsLoss[]> {
+  const indices = await runInSlices(findLossIndices(chart.stitches), {});
   return (['special-stitches', 'repeated-stitches'] as const)
     .map((kind) => ({ kind, count: indices[kind].size }))
     .filter(({ count }) => count > 0);

@@ -16,7 +16,6 @@ export enum OxsElement {
   Object,
 }
 
-/** The attributes of stitch elements. */
 export enum OxsAttribute {
   X = 2,
   Y,
@@ -34,8 +33,18 @@ export enum OxsAttribute {
   Marked,
   Keep,
   Join,
+  FileName,
+  Index,
+  Number,
+  Name,
+  Color,
+  BlendColor,
+  Strands,
+  BackstitchStrands,
+  Symbol,
 }
 
+/** The attributes of stitch elements that hold text. */
 export const TEXT_ATTRIBUTES = [
   OxsAttribute.ObjectType,
   OxsAttribute.Petite,
@@ -72,7 +81,7 @@ export const ELEMENT_NAMES = createNameTable({
   object: OxsElement.Object,
 });
 
-export const ATTRIBUTE_NAMES = createNameTable({
+const STITCH_ATTRIBUTE_IDS = {
   x: OxsAttribute.X,
   y: OxsAttribute.Y,
   x1: OxsAttribute.X1,
@@ -89,4 +98,19 @@ export const ATTRIBUTE_NAMES = createNameTable({
   marked: OxsAttribute.Marked,
   [KEEP_ATTRIBUTE]: OxsAttribute.Keep,
   [JOIN_ATTRIBUTE]: OxsAttribute.Join,
+};
+
+export const STITCH_ATTRIBUTE_NAMES = createNameTable(STITCH_ATTRIBUTE_IDS);
+
+export const ATTRIBUTE_NAMES = createNameTable({
+  ...STITCH_ATTRIBUTE_IDS,
+  filename: OxsAttribute.FileName,
+  index: OxsAttribute.Index,
+  number: OxsAttribute.Number,
+  name: OxsAttribute.Name,
+  color: OxsAttribute.Color,
+  blendcolor: OxsAttribute.BlendColor,
+  strands: OxsAttribute.Strands,
+  bsstrands: OxsAttribute.BackstitchStrands,
+  symbol: OxsAttribute.Symbol,
 });

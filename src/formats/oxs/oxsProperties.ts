@@ -1,6 +1,6 @@
 import type { ChartDetails } from '@/domain/pattern';
 
-import { createTagParser } from './parseTags';
+import { parseAttributes } from '../xml/parseAttributes';
 import { parseDecimal } from '../xml/xmlText';
 
 export interface OxsProperties extends Omit<ChartDetails, 'threads' | 'clothRgb'> {
@@ -10,10 +10,6 @@ export interface OxsProperties extends Omit<ChartDetails, 'threads' | 'clothRgb'
 }
 
 const MAX_FABRIC_COUNT = 1000;
-
-const parseTags = createTagParser(
-  /^((chart)?(width|height|title)|chattitle|author|copyright|instructions|stitchesperinch)$/i,
-);
 
 function findText(...values: (string | undefined)[]): string | null {
   return values.map((value) => value?.trim()).find(Boolean) ?? null;
@@ -29,7 +25,7 @@ function findSize(...values: (string | undefined)[]): number {
 
 /** Reads the `properties` tag, which a chart can lack. */
 export function readProperties(tagText = '<properties/>'): OxsProperties {
-  const [attributes] = parseTags([tagText]);
+  const attributes = parseAttributes(tagText);
   const fabricCount = parseDecimal(attributes.stitchesperinch);
   return {
     width: findSize(attributes.chartwidth, attributes.width),

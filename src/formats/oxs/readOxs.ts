@@ -10,13 +10,13 @@ import { scanDocument } from './scanDocument';
 import type { XmlSource } from '../xml/xmlSource';
 
 export function* readOxs(source: XmlSource): Steps<PatternContent> {
-  const { properties, paletteTags, collector } = yield* scaleProgress(scanDocument(source), 0, 0.8);
+  const { properties, palette, collector } = yield* scaleProgress(scanDocument(source), 0, 0.8);
   const { stitches, usesByPaletteIndex, keptIndices, omissionCounts } = collector;
   const isBeadIndex = (index: number): boolean => {
     const use = usesByPaletteIndex.get(index);
     return use !== undefined && use.beadCount === use.stitchCount;
   };
-  const { clothRgb, entries } = yield* scaleProgress(readPalette(paletteTags, isBeadIndex), 0.8, 0.81);
+  const { clothRgb, entries } = yield* scaleProgress(readPalette(palette, isBeadIndex), 0.8, 0.81);
   const uses = entries.map(({ index }) => usesByPaletteIndex.get(index));
 
   const mapSlotsToThreads = (threadIndices: number[]): Int32Array => {

@@ -2,21 +2,27 @@ import type { Steps } from '@/domain/pattern';
 
 import { checkChartSize } from '../chartLimits';
 import { PatternFileError } from '../patternFileError';
-import { ATTRIBUTE_NAMES, ELEMENT_NAMES, OxsAttribute, OxsElement, TEXT_ATTRIBUTES } from './oxsNames';
-import type { PaletteTags } from './oxsPalette';
+import {
+  ATTRIBUTE_NAMES,
+  ELEMENT_NAMES,
+  OxsAttribute,
+  OxsElement,
+  STITCH_ATTRIBUTE_NAMES,
+  TEXT_ATTRIBUTES,
+} from './oxsNames';
 import { readProperties, type OxsProperties } from './oxsProperties';
-import { MAX_PALETTE_ENTRY_COUNT, StitchCollector } from './stitchCollector';
+import { PaletteCollector } from './paletteCollector';
+import { StitchCollector } from './stitchCollector';
 import { UNKNOWN_NAME } from '../xml/nameTable';
 import { TagRunReader } from '../xml/tagRuns';
 import { XmlScanner } from '../xml/xmlScanner';
 import type { XmlSource } from '../xml/xmlSource';
 
 const CHUNK_BYTES = 32_768;
-const MAX_BLEND_PART_COUNT = 16;
 
 export interface OxsDocument {
   properties: OxsProperties;
-  paletteTags: PaletteTags;
+  palette: PaletteCollector;
   collector: StitchCollector;
 }
 
@@ -28,42 +34,21 @@ function readRoot(scanner: XmlScanner): void {
     throw new PatternFileError('other-xml', 'The root element is not chart');
 }
 
-/** Scans the stitch sections into typed arrays, and leaves the tags of the other sections to fast-xml-parser. */
+/** Checks that the document is well formed and collects its sections, in any order, in one pass. */
 export function* scanDocument(source: XmlSource): Steps<OxsDocument> {
   const scanner = new XmlScanner(source, ELEMENT_NAMES, ATTRIBUTE_NAMES);
   readRoot(scanner);
   const collector = new StitchCollector(scanner);
-  const runReader = new TagRunReader(source, ATTRIBUTE_NAMES, TEXT_ATTRIBUTES);
-  const paletteTags: PaletteTags = { items: [] };
+  const runReader = new TagRunReader(source, STITCH_ATTRIBUTE_NAMES, TEXT_ATTRIBUTES);
+  const palette = new PaletteCollector(scanner);
   let properties: OxsProperties | undefined;
   let sectionId = UNKNOWN_NAME;
-  let blendTags: string[] | undefined;
 
   const enterSection = (): void => {
     sectionId = scanner.elementId;
-    if (sectionId === OxsElement.Palette) paletteTags.paletteTag ??= scanner.getTagText();
     if (sectionId === OxsElement.Properties && !properties) {
       properties = readProperties(scanner.getTagText());
       checkChartSize(properties.width, properties.height);
-    }
-  };
-
-  const collectPaletteTag = (): void => {
-    if (scanner.depth === 2) {
-      blendTags = scanner.elementId === OxsElement.PaletteItem ? [] : undefined;
-      if (
-        blendTags &&
-        paletteTags.items.push({ tag: scanner.getTagText(), blendTags }) > MAX_PALETTE_ENTRY_COUNT
-      ) {
-        throw new PatternFileError(
-          'too-many-threads',
-          `More than ${MAX_PALETTE_ENTRY_COUNT} palette entries`,
-        );
-      }
-    } else if (blendTags && scanner.depth === 3 && scanner.elementId === OxsElement.Blend) {
-      if (blendTags.push(scanner.getTagText()) > MAX_BLEND_PART_COUNT) {
-        throw new PatternFileError('corrupt', `A blend has more than ${MAX_BLEND_PART_COUNT} parts`);
-      }
     }
   };
 
@@ -83,12 +68,12 @@ export function* scanDocument(source: XmlSource): Steps<OxsDocument> {
     while (scanner.offset < chunkEnd) {
       if (!scanner.readStartTag()) return false;
       if (scanner.depth === 1) enterSection();
-      else if (sectionId === StitchSection && scanner.depth === 2) collectStitches();
-      else if (sectionId === Palette) collectPaletteTag();
+      if (sectionId === StitchSection && scanner.depth === 2) collectStitches();
+      else if (sectionId === Palette) palette.collectElement();
     }
     return true;
   };
 
   while (scanChunk()) yield scanner.offset / source.bytes.length;
-  return { properties: properties ?? readProperties(), paletteTags, collector };
+  return { properties: properties ?? readProperties(), palette, collector };
 }

@@ -4,14 +4,11 @@ import type { OmissionReason } from '../importedPattern';
 import { PatternFileError } from '../patternFileError';
 import { getObjectGeometry } from './objectShapes';
 import { JoinKind, OxsAttribute, OxsElement } from './oxsNames';
-import { CLOTH_INDEX } from './oxsPalette';
-import { createTagParser } from './parseTags';
+import { CLOTH_INDEX, MAX_PALETTE_ENTRY_COUNT } from './paletteCollector';
+import { parseAttributes } from '../xml/parseAttributes';
 import type { TagRun } from '../xml/tagRuns';
 import type { ElementAttributes, XmlScanner } from '../xml/xmlScanner';
 import { parseDecimal } from '../xml/xmlText';
-
-/** Bounds the memory that a palette can take. Real files have a few hundred entries. */
-export const MAX_PALETTE_ENTRY_COUNT = 20_000;
 
 /** The stitches that name one `palindex`. The palette can follow them, so it is resolved afterwards. */
 export interface PaletteUse {
@@ -27,8 +24,6 @@ export interface PaletteUse {
 // Reading an enum member costs two lookups without a JIT compiler, which shows over a million stitches.
 const { X, Y, X1, Y1, X2, Y2, PaletteIndex, ObjectType, Marked, Keep, Join } = OxsAttribute;
 const { Stitch, PartStitch, Backstitch } = OxsElement;
-
-const parseCurveTags = createTagParser(/^[xy]\d+$/i);
 
 function isTrue(keyword: string): boolean {
   return keyword === 'true' || keyword === '1';
@@ -174,9 +169,9 @@ export class StitchCollector {
   }
 
   private readCurvePoints(): number[] {
-    const [attributes] = parseCurveTags([this.scanner.getTagText()]);
+    const attributes = parseAttributes(this.scanner.getTagText());
     const points: number[] = [];
-    for (let number = 1; number <= 2 || attributes[`x${number}`] !== undefined; number++) {
+    for (let number = 1; number <= 2 || attributes[`x${number}`]; number++) {
       points.push(parseDecimal(attributes[`x${number}`]), parseDecimal(attributes[`y${number}`]));
     }
     return points;

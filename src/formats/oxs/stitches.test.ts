@@ -94,6 +94,12 @@ describe('skipped stitches', () => {
 });
 
 describe('duplicates', () => {
+  test('a coordinate of -0 is the position 0', async () => {
+    const objects = ['0', '-0.0'].map((x) => `<object x1="${x}" y1="1" palindex="1" objecttype="knot"/>`);
+
+    expect(describeStitches(await readContent({ objects: objects.join('') }))).toEqual(['Knot 0,1 310']);
+  });
+
   test('a later cross replaces an earlier one, with its progress and its thread', async () => {
     const result = await readContent({
       full: `<stitch x="0" y="0" palindex="2" marked="true"/>${CROSS}${CROSS}`,

@@ -98,6 +98,6 @@ test.each([
   [[LINE], []],
   [[SPECIAL_STITCH], [{ kind: 'special-stitches', count: 1 }]],
   [REPEATED_STITCHES, [{ kind: 'repeated-stitches', count: 3 }]],
-])('the losses of chart %# are listed', (stitches, expected) => {
-  expect(listOxsLosses(buildChart(['a'], { stitches }))).toEqual(expected);
+])('the losses of chart %# are listed', async (stitches, expected) => {
+  expect(await listOxsLosses(buildChart(['a'], { stitches }))).toEqual(expected);
 });

@@ -128,11 +128,15 @@ export class XmlScanner implements ElementAttributes {
       const keyword = keywords[index];
       if (keyword.length === length && this.areRangesEqual(keyword.start, start, length)) return keyword.text;
     }
-    const text = unescapeXml(this.source.decode(start, start + length))
-      .trim()
-      .toLowerCase();
+    const text = this.getText(id).toLowerCase();
     if (keywords.unshift({ start, length, text }) > MAX_CACHED_KEYWORDS) keywords.pop();
     return text;
+  }
+
+  /** Returns the trimmed value, or '' when the attribute is missing. */
+  getText(id: number): string {
+    if (!this.hasAttribute(id)) return '';
+    return unescapeXml(this.source.decode(this.valueStarts[id], this.valueEnds[id])).trim();
   }
 
   /** Returns the current tag as an empty-element tag. */

@@ -23,5 +23,6 @@ export function parseDecimal(text: string | undefined): number {
   const trimmed = text?.trim() ?? '';
   if (!/^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i.test(trimmed)) return NaN;
   const value = Number(trimmed.replace(',', '.'));
-  return Number.isFinite(value) ? value : NaN;
+  // Adding 0 turns -0, which programs print for a tiny negative number, into 0.
+  return Number.isFinite(value) ? value + 0 : NaN;
 }
