@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SIZES } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -23,6 +23,8 @@ export interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   isSmall?: boolean;
+  /** Limits the growth of the label with the system's text size, for a button in a header. */
+  isInBar?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,6 +37,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isSmall = false,
+  isInBar = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -51,7 +54,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={contentColor} />}
       {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} tone={tone} />}
-      <Text variant={isSmall ? 'label' : 'bodyStrong'} tone={tone} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'label' : 'bodyStrong'}
+        tone={tone}
+        align="center"
+        style={styles.label}
+        {...(isInBar && { maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT })}
+      >
         {label}
       </Text>
     </Touchable>

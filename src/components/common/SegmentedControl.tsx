@@ -70,7 +70,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.md },
   surface: { backgroundColor: colors.surfaceMuted },
   header: { backgroundColor: colors.headerControl },
-  target: { flex: 1, paddingVertical: spacing.xs },
+  // Segments grow from the width of their labels, so that a long word does not break.
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.sm },
   selectedSegment: { backgroundColor: colors.selectedSegment, boxShadow: shadows.card },
 }));

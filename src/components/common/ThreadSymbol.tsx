@@ -6,7 +6,11 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { getContrastingInk } from '../colorContrast';
 
-const SYMBOL_FONT_FAMILIES = { letters: FONT_FAMILIES.figure, symbols: FONT_FAMILIES.symbols };
+/** `offset` is the distance, in ems, by which a font's typical glyph lies above the center of its line. */
+const SYMBOL_FONTS = {
+  letters: { fontFamily: FONT_FAMILIES.figure, offset: 0 },
+  symbols: { fontFamily: FONT_FAMILIES.symbols, offset: 0.14 },
+};
 
 interface ThreadSymbolProps {
   /** The thread color as `#RRGGBB`. */
@@ -16,9 +20,10 @@ interface ThreadSymbolProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ThreadSymbol({ color, symbol, size = 42, style }: ThreadSymbolProps) {
+export function ThreadSymbol({ color, symbol = '', size = 42, style }: ThreadSymbolProps) {
   const styles = useStyles();
   const fontSize = size * 0.46;
+  const { fontFamily, offset } = SYMBOL_FONTS[getSymbolFont(symbol)];
   return (
     <View
       aria-hidden
@@ -33,11 +38,7 @@ export function ThreadSymbol({ color, symbol, size = 42, style }: ThreadSymbolPr
           allowFontScaling={false}
           style={[
             styles.symbol,
-            {
-              fontFamily: SYMBOL_FONT_FAMILIES[getSymbolFont(symbol)],
-              fontSize,
-              color: getContrastingInk(color),
-            },
+            { fontFamily, fontSize, top: offset * fontSize, color: getContrastingInk(color) },
           ]}
         >
           {symbol}

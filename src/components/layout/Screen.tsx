@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { ContentColumn, ContentWidthContext } from './ContentColumn';
@@ -15,7 +16,7 @@ import { useToastClearance } from './useToastClearance';
 interface ScreenProps {
   /** A `ScreenHeader` or `StackHeader`, which covers the top safe area and styles the status bar. */
   header?: ReactNode;
-  /** Pinned to the bottom edge, and above the keyboard while it is open. */
+  /** Pinned to the bottom edge. It moves above the keyboard, except in a short window, where the field needs the room. */
   footer?: ReactNode;
   /** Raises the maximum content width, for grids. */
   isWide?: boolean;
@@ -55,11 +56,12 @@ export function ScrollScreen({
 /** A scrolling screen that keeps the focused field above the keyboard and the footer. */
 export function FormScreen({ children, ...frameProps }: ScreenProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactHeight();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...frameProps} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={(isCompact ? 0 : footerHeight) + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
       >
@@ -88,6 +90,7 @@ function ScreenFrame({
 }: ScreenProps & { onFooterHeightChange?: (height: number) => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
   const isInNavigator = useContext(NavigationContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -98,6 +101,7 @@ function ScreenFrame({
         {children}
         {footer ? (
           <KeyboardStickyView
+            enabled={!isCompact}
             offset={{ opened: insets.bottom }}
             style={[styles.footer, { paddingBottom: insets.bottom }]}
           >

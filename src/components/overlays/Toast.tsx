@@ -43,7 +43,8 @@ export function Toast({ message, tone = 'info', action, clearanceHeight, onHide 
   const bottom = Math.max(insets.bottom, keyboardHeight) + barHeight + SPACING.md;
   const { icon, color } = TONE_APPEARANCES[tone];
   return (
-    // A toast without an action does not intercept touches on the controls below it.
+    // A toast without an action does not intercept touches on the controls below it. One with an action does, so a
+    // tap on its message dismisses it.
     <Animated.View
       entering={FadeInDown.duration(180)}
       pointerEvents={action ? 'box-none' : 'none'}
@@ -52,7 +53,14 @@ export function Toast({ message, tone = 'info', action, clearanceHeight, onHide 
       <BlurView tint="dark" intensity={40} style={styles.blur}>
         <View style={styles.content}>
           <Icon name={icon} color={colors[color]} />
-          <Text variant="label" tone="onHeader" accessibilityRole="alert" style={styles.message}>
+          <Text
+            variant="label"
+            tone="onHeader"
+            accessibilityRole="alert"
+            suppressHighlighting
+            onPress={onHide}
+            style={styles.message}
+          >
             {message}
           </Text>
           {action && (

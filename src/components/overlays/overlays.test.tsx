@@ -136,6 +136,15 @@ describe('toast', () => {
     expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
   });
 
+  test('pressing the message hides the toast without calling its action', async () => {
+    const onPress = jest.fn();
+    await showToast({ message: 'Archived', action: { label: 'Undo', onPress } });
+    fireEvent.press(screen.getByText('Archived'));
+
+    expect(onPress).not.toHaveBeenCalled();
+    expect(screen.queryByText('Archived')).not.toBeOnTheScreen();
+  });
+
   test('pressing the action calls it and hides the toast', async () => {
     const onPress = jest.fn();
     await showToast({ message: 'Archived', action: { label: 'Undo', onPress } });

@@ -1,6 +1,6 @@
 import { deleteRecord, putRecord, type RecordChange } from '@/domain/records';
 import { addSkeins, hasLaterChange, listRequirements, revertSave, type Requirement } from '@/domain/supplies';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import { readProjectSnapshot } from '../projects';
 import { saveRecords } from '../records';

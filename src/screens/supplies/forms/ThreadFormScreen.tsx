@@ -104,6 +104,7 @@ export function ThreadFormScreen({ route, navigation }: RootScreenProps<'ThreadF
         !route.params?.code && (
           <Button
             isSmall
+            isInBar
             variant="secondary"
             label="Add many"
             onPress={() => navigation.replace('AddThreads')}
