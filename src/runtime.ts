@@ -53,7 +53,7 @@ export function createRuntime(services: Services, api: ServerApi = createServerA
       dispatch(watchDevice()),
       dispatch(watchEntitlement()),
       watchReminders(store, services.reminders),
-      dispatch(watchSession()),
+      watchSession(store, dependencies),
       watchBackup(store, dependencies),
     ];
   }

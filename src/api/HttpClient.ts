@@ -21,10 +21,12 @@ function readErrorBody(data: unknown): Schemas['ApiError'] | null {
   }
 }
 
-function toApiError({ code: axiosCode, config, message, response }: AxiosError): ApiError {
+function toApiError({ code: axiosCode, config, message, response }: AxiosError, elapsedMs: number): ApiError {
   const description = `${config?.method} ${config?.url}: ${message}`;
   if (axiosCode === 'ERR_CANCELED') return new ApiError('aborted', description);
-  if (axiosCode === 'ETIMEDOUT') return new ApiError('timeout', description);
+  // React Native on Android reports an expired timeout as an ordinary network error.
+  const isOverdue = !response && elapsedMs >= (config?.timeout ?? Infinity);
+  if (axiosCode === 'ETIMEDOUT' || isOverdue) return new ApiError('timeout', description);
   // A successful status with an error means that the connection broke during the body.
   if (!response || response.status < 300) return new ApiError('offline', description);
 
@@ -51,8 +53,9 @@ export class HttpClient {
 
   /** Sends no token, so `config.url` may name any origin. Resolves to the body, or to null for a 204. */
   async sendPublic<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const startTime = performance.now();
     const { status, data } = await this.instance.request<Body>(config).catch((error: unknown) => {
-      throw axios.isAxiosError(error) ? toApiError(error) : error;
+      throw axios.isAxiosError(error) ? toApiError(error, performance.now() - startTime) : error;
     });
     if (status === 204) return null as Body;
     // The server replies with JSON or bytes. Text comes from a captive portal, and confirms nothing.

@@ -41,7 +41,9 @@ export function createEventsApi(apiUrl: string, session: ApiSession): EventsApi 
         if (code === CLOSE_NOT_AUTHENTICATED && token !== null) session.reportRejection(token);
       };
       return () => {
-        socket.onopen = socket.onmessage = socket.onclose = null;
+        socket.onmessage = socket.onclose = null;
+        // React Native on Android ignores the close of a socket that is still connecting.
+        socket.onopen = () => socket.close();
         socket.close();
       };
     },

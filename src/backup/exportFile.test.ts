@@ -1,11 +1,13 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import { StitchShape } from '@/domain/pattern';
 import { putRecord } from '@/domain/records';
 import { deleteAccount } from '@/store/account';
 import { exportBackup, restoreBackupFile } from '@/store/backup';
 import { saveGoal } from '@/store/goals';
 import { deleteProject, renameProject } from '@/store/projects';
 import { saveRecords, updateProject } from '@/store/records';
+import { buildChart } from '@dev/charts';
 import { createExternalFile } from '@dev/standIns/memoryExternalFiles';
 import { MemoryServer } from '@dev/standIns/memoryServer';
 import { saveThread, shareProject, syncInOrder } from '@dev/testing/backupScenarios';
@@ -130,6 +132,14 @@ test('a later export reads no source file', async () => {
   expect(device.services.files.readPaths.filter((path) => path.endsWith('/source'))).toEqual([]);
 });
 
+test('the first export after a restore reads no source file', async () => {
+  const device = await startGuestDevice(new MemoryServer());
+  await restoreBytes(device, await exportBytes(await createFullDevice()));
+  device.services.files.readPaths.length = 0;
+  await exportBytes(device);
+  expect(device.services.files.readPaths.filter((path) => path.endsWith('/source'))).toEqual([]);
+});
+
 test('a damaged cached package is built again', async () => {
   const device = await createFullDevice();
   const bytes = await exportBytes(device);
@@ -184,6 +194,26 @@ test.each([
   await expect(restoreBytes(device, bytes)).rejects.toMatchObject({ name: 'BackupError', code });
   expect(device.records).toBe(records);
   expect(device.services.files.entries.size).toBe(0);
+});
+
+test.each([
+  ['an unknown thread', (stitches) => (stitches.threadIndices[0] = 9)],
+  ['an unknown shape', (stitches) => (stitches.shapes[2] = 200)],
+  ['a free shape in a cell', (stitches) => (stitches.shapes[0] = StitchShape.Line)],
+  ['a cell outside the grid', (stitches) => (stitches.cells[1] = 2)],
+  ['unordered cells', (stitches) => stitches.cells.reverse()],
+  ['a width past the limit', (stitches) => (stitches.width = 2 ** 30)],
+  ['coordinates past the end', (stitches) => (stitches.coordinateOffsets[1] = 100)],
+  ['an infinite coordinate', (stitches) => (stitches.coordinates[0] = Infinity)],
+])('a chart with %s is refused although its checksum matches', async (_description, damage) => {
+  const chart = buildChart(['ab'], {
+    stitches: [{ shape: StitchShape.Line, thread: 'a', points: [0, 0, 1, 1] }],
+  });
+  damage(chart.stitches);
+  const source = await startGuestDevice(new MemoryServer());
+  await source.addProject('Robin', chart);
+  const device = await startGuestDevice(new MemoryServer());
+  await expect(restoreBytes(device, await exportBytes(source))).rejects.toMatchObject({ code: 'damaged' });
 });
 
 test('an oversized file is refused without being read, and is released', async () => {

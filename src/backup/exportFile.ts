@@ -11,9 +11,9 @@ import { captureSnapshot, filterProjects } from './device/captureSnapshot';
 import { findPatternFiles, flushWrites, verifyPatternFiles } from './device/deviceFiles';
 import { installProject, listMissingProjects } from './device/installProject';
 import { prepareMerge } from './device/mergeIntoDevice';
-import { loadPackage } from './device/packageCache';
+import { cachePackage, loadPackage } from './device/packageCache';
 import { ArchiveReader, ArchiveWriter, MAX_ARCHIVE_BYTES } from './formats/archive';
-import { copyPackageEntries, readPatternEntries } from './formats/patternPackage';
+import { copyPatternEntries, extractPackage, readPatternEntries } from './formats/patternPackage';
 import {
   createEmptySnapshot,
   decodeMask,
@@ -72,8 +72,12 @@ export async function exportFile(context: BackupContext, options: TaskOptions): 
     for (const [project, taskOptions] of divideTask(snapshot, options)) {
       const pattern = snapshot.records.patterns[project.patternId];
       const packageBytes = await loadPackage(context, pattern, taskOptions);
-      if (packageBytes) await runInSlices(copyPackageEntries(archive, pattern, packageBytes), { signal });
-      else unreadableIds.add(project.id);
+      if (packageBytes) {
+        const source = new ArchiveReader(packageBytes, 'crosslet-pattern');
+        await runInSlices(copyPatternEntries(pattern, source, archive), { signal });
+      } else {
+        unreadableIds.add(project.id);
+      }
       taskOptions.onProgress?.(1);
       yield* archive.takeChunks();
     }
@@ -150,6 +154,7 @@ async function storePatternFiles(
       if (await findPatternFiles(storage, pattern)) continue;
       if (!localPattern) addedIds.push(pattern.id);
       await storage.charts.writeFiles(pattern.id, files);
+      await cachePackage(context, pattern.id, await runInSlices(extractPackage(pattern, archive), {}));
     }
   } catch (error) {
     await Promise.allSettled(addedIds.map((id) => storage.charts.delete(id)));

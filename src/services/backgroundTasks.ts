@@ -11,6 +11,7 @@ const BACKUP_TASK_NAME = 'crosslet-backup';
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 export function createBackgroundTasks(): BackgroundTasks {
+  let lastChange = Promise.resolve();
   return {
     defineBackupTask(runTask) {
       TaskManager.defineTask(BACKUP_TASK_NAME, async () =>
@@ -19,9 +20,15 @@ export function createBackgroundTasks(): BackgroundTasks {
           : BackgroundTask.BackgroundTaskResult.Failed,
       );
     },
-    setBackupTaskEnabled: (isEnabled) =>
-      isEnabled
-        ? BackgroundTask.registerTaskAsync(BACKUP_TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
-        : BackgroundTask.unregisterTaskAsync(BACKUP_TASK_NAME),
+    setBackupTaskEnabled(isEnabled) {
+      // Both library calls check the registration before they change it, so they must not overlap.
+      const change = lastChange.then(() =>
+        isEnabled
+          ? BackgroundTask.registerTaskAsync(BACKUP_TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
+          : BackgroundTask.unregisterTaskAsync(BACKUP_TASK_NAME),
+      );
+      lastChange = change.catch(() => undefined);
+      return change;
+    },
   };
 }

@@ -1,9 +1,11 @@
 import type { DoneMask } from '@/domain/pattern';
 import type { Pattern, Project } from '@/domain/records';
+import { runInSlices } from '@/formats/runInSlices';
 import { decodeChart, StorageError, type PatternFiles, type Storage } from '@/storage';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 import type { BackupContext } from '../context';
+import { validateChart } from '../formats/validateChart';
 
 /** A file of a later release is neither missing nor damaged, and must not be replaced. */
 function ignoreDamage(error: unknown): null {
@@ -31,12 +33,27 @@ export async function verifyPatternFiles(
   { services: { crypto } }: BackupContext,
   pattern: Pattern,
   project: Project,
-  { source, chart }: PatternFiles,
+  files: PatternFiles,
 ): Promise<void> {
-  const isValid =
-    (await crypto.computeSha256(source)) === pattern.sourceChecksum &&
-    (await crypto.computeSha256(chart)) === pattern.chartChecksum &&
-    decodeOrThrow('the chart', () => decodeChart(chart)).stitches.count === project.totalCount;
-  if (!isValid)
+  const isIntact =
+    (await crypto.computeSha256(files.source)) === pattern.sourceChecksum &&
+    (await crypto.computeSha256(files.chart)) === pattern.chartChecksum;
+  const chart = isIntact ? decodeOrThrow('the chart', () => decodeChart(files.chart)) : null;
+  if (chart?.stitches.count !== project.totalCount)
     throw new BackupError('damaged', `The files of patternId=${pattern.id} do not match its record`);
+  await runInSlices(validateChart(chart), {});
+}
+
+/** Rejects with a `BackupError` if the files do not fit, after deleting their parts, which could fill the disk. */
+export async function writePatternFiles(
+  { local, storage }: BackupContext,
+  patternId: string,
+  files: PatternFiles,
+): Promise<void> {
+  try {
+    await storage.charts.writeFiles(patternId, files);
+  } catch (error) {
+    if (!local.getRecords().patterns[patternId]) await storage.charts.delete(patternId);
+    throw new BackupError('device-storage', `Cannot write patternId=${patternId}: ${String(error)}`);
+  }
 }

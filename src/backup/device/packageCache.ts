@@ -21,14 +21,14 @@ async function findCachedPackage(
   return null;
 }
 
-/** A failure is ignored, because the package can be built again. */
+/** A failure leaves no partial file and is otherwise ignored, because the package can be built again. */
 export async function cachePackage(
   { services: { crypto, files } }: BackupContext,
   patternId: string,
   bytes: Uint8Array,
 ): Promise<void> {
   const path = `${getPatternDirectory(patternId)}/${FILE_PREFIX}${await crypto.computeSha256(bytes)}`;
-  await files.write(path, bytes).catch(() => undefined);
+  await files.write(path, bytes).catch(() => files.delete(path).catch(() => undefined));
 }
 
 /**

@@ -38,12 +38,19 @@ export function unpackPattern(pattern: Pattern, bytes: Uint8Array): Steps<Patter
   return readPatternEntries(new ArchiveReader(bytes, 'crosslet-pattern'), pattern);
 }
 
-/** Adds the entries of the package `bytes` to `archive`, from which `readPatternEntries` reads them. */
-export function* copyPackageEntries(
-  archive: ArchiveWriter,
+/** Copies the entries of `pattern` between a package and an export, without compressing them again. */
+export function* copyPatternEntries(
   pattern: Pattern,
-  bytes: Uint8Array,
+  source: ArchiveReader,
+  target: ArchiveWriter,
 ): Steps<void> {
-  const source = new ArchiveReader(bytes, 'crosslet-pattern');
-  for (const name of Object.values(getEntryNames(pattern))) yield* archive.copyCompressed(name, source);
+  for (const name of Object.values(getEntryNames(pattern))) yield* target.copyCompressed(name, source);
+}
+
+/** Returns the package of `pattern`, whose entries are in the export `source`. */
+export function* extractPackage(pattern: Pattern, source: ArchiveReader): Steps<Uint8Array> {
+  const archive = new ArchiveWriter('crosslet-pattern');
+  yield* copyPatternEntries(pattern, source, archive);
+  archive.finish();
+  return yield* concatenateBytes(archive.takeChunks());
 }

@@ -1,8 +1,11 @@
-/** A burst of changes ends after this long without one. */
+/** The first burst of changes in a session ends after this long without one. */
 export const DEBOUNCE_MS = 5000;
 
-/** Steady marking is uploaded at least this often. */
-export const MAX_DEBOUNCE_MS = 120_000;
+/** No change waits longer than this for its upload. */
+export const MAX_DEBOUNCE_MS = 180_000;
+
+/** A stitching session ends after this long without a change. */
+export const SESSION_IDLE_MS = 600_000;
 
 export const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 30 * 60_000;
@@ -13,10 +16,15 @@ export function getRetryDelay(failureCount: number): number {
   return delay * (1 - Math.random() / 4);
 }
 
-/** Decides when the next sync starts: after a burst of changes, or after the backoff that follows a failure. */
+/**
+ * Decides when the next sync starts: after a burst of changes, or after the backoff that follows a failure.
+ * Each burst of a session doubles the debounce, because each upload displaces one of the server's kept revisions.
+ */
 export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private burstStartTime: number | null = null;
+  private lastChangeTime = -Infinity;
+  private debounceMs = DEBOUNCE_MS;
   private failureCount = 0;
 
   constructor(private readonly startSync: () => void) {}
@@ -24,12 +32,18 @@ export class SyncScheduler {
   /** A change does not shorten a backoff: the retry uploads it. */
   scheduleAfterChange(): void {
     if (this.failureCount > 0) return;
-    this.burstStartTime ??= Date.now();
-    this.setTimer(Math.min(DEBOUNCE_MS, this.burstStartTime + MAX_DEBOUNCE_MS - Date.now()));
+    const now = Date.now();
+    if (now - this.lastChangeTime >= SESSION_IDLE_MS) this.debounceMs = DEBOUNCE_MS;
+    this.lastChangeTime = now;
+    this.burstStartTime ??= now;
+    this.setTimer(Math.min(this.debounceMs, this.burstStartTime + MAX_DEBOUNCE_MS - now), () => {
+      this.debounceMs = Math.min(2 * this.debounceMs, MAX_DEBOUNCE_MS);
+      this.startSync();
+    });
   }
 
   scheduleRetry(): void {
-    this.setTimer(getRetryDelay(++this.failureCount));
+    this.setTimer(getRetryDelay(++this.failureCount), this.startSync);
   }
 
   cancelTimer(): void {
@@ -42,8 +56,8 @@ export class SyncScheduler {
     this.failureCount = 0;
   }
 
-  private setTimer(delay: number): void {
+  private setTimer(delay: number, callback: () => void): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(this.startSync, delay);
+    this.timer = setTimeout(callback, delay);
   }
 }

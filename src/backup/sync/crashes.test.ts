@@ -129,3 +129,29 @@ test('a sync on a full disk fails, and succeeds once there is space', async () =
   expect(await phone.dispatch(backUpNow())).toBe(true);
   expect(await phone.listDoneStitches(project.id)).toEqual([1, 2, 3, 18, 19]);
 });
+
+/** Leaves `phone` with a mark to upload, and a new project to download whose source file does not fit. */
+async function syncWithoutSpaceForPattern() {
+  const { phone, tablet, project } = await shareProject();
+  const { patternId } = await tablet.addProject('Tulips');
+  await tablet.sync();
+  await phone.mark(project.id, [2]);
+  const { files } = phone.services;
+  const writeFile = files.write.bind(files);
+  files.write = (path, bytes) =>
+    path.endsWith('/source') ? Promise.reject(new Error('ENOSPC')) : writeFile(path, bytes);
+  await phone.sync();
+  return { phone, tablet, project, patternId };
+}
+
+test('a pattern that does not fit on the device holds back no upload', async () => {
+  const { phone, tablet, project } = await syncWithoutSpaceForPattern();
+  await tablet.sync();
+  expect(phone.status).toMatchObject({ kind: 'failed', cause: 'device-storage' });
+  expect(await tablet.listDoneStitches(project.id)).toEqual([0, 1, 2]);
+});
+
+test('a pattern that does not fit on the device leaves no partial file', async () => {
+  const { phone, patternId } = await syncWithoutSpaceForPattern();
+  expect(await phone.services.files.list(`patterns/${patternId}`)).toEqual([]);
+});

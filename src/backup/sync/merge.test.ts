@@ -163,6 +163,15 @@ describe('records', () => {
     expect(tablet.records.projects[project.id].parkingMarkers.map(({ x }) => x)).toEqual([1, 2, 3]);
   });
 
+  test('one file imported on two devices gives two projects, each with its own marks', async () => {
+    const { phone, tablet } = await shareProject();
+    const [first, second] = [await phone.addProject('Tulips'), await tablet.addProject('Tulips')];
+    await phone.mark(first.id, [3]);
+    await tablet.mark(second.id, [4]);
+    await syncInOrder(phone, tablet, phone);
+    expect((await phone.readContent()).doneStitches).toMatchObject({ [first.id]: [3], [second.id]: [4] });
+  });
+
   test('guest data joins the backup on sign-in', async () => {
     const { server, phone, project } = await shareProject();
     const guest = await startGuestDevice(server);

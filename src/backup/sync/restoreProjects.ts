@@ -4,7 +4,7 @@ import { runInSlices } from '@/formats/runInSlices';
 
 import { isBackupError } from '../BackupError';
 import type { BackupContext, Progress } from '../context';
-import { findPatternFiles, verifyPatternFiles } from '../device/deviceFiles';
+import { findPatternFiles, verifyPatternFiles, writePatternFiles } from '../device/deviceFiles';
 import { installProject, listMissingProjects } from '../device/installProject';
 import { cachePackage } from '../device/packageCache';
 import { unpackPattern } from '../formats/patternPackage';
@@ -16,6 +16,9 @@ export interface RestoreOptions {
   /** Projects that the device has, and whose pattern files are checked and downloaded again if damaged. */
   suspectProjectIds?: ReadonlySet<string>;
 }
+
+/** Why a project was not restored: its backed-up files are missing or damaged, or do not fit on the device. */
+export type RestoreProblem = 'pattern-damaged' | 'device-storage';
 
 async function restoreProject(
   context: BackupContext,
@@ -29,7 +32,7 @@ async function restoreProject(
     const bytes = await api.backup.getFile(pattern.id, { signal });
     const files = await runInSlices(unpackPattern(pattern, bytes), { signal });
     await verifyPatternFiles(context, pattern, project, files);
-    await storage.charts.writeFiles(pattern.id, files);
+    await writePatternFiles(context, pattern.id, files);
     await cachePackage(context, pattern.id, bytes);
   }
   await installProject(context, snapshot, project);
@@ -37,28 +40,29 @@ async function restoreProject(
 
 /**
  * Downloads the projects of `snapshot` that the device lacks. Each is usable as soon as it arrives, and a later call
- * continues with the rest. Resolves to the number of projects whose backed-up files are missing or damaged.
+ * continues with the rest. A problem is not a rejection, so that the caller can still upload the device's own work.
  */
 export async function restoreProjects(
   context: BackupContext,
   snapshot: Snapshot,
   { signal, onProgress, suspectProjectIds }: RestoreOptions,
-): Promise<number> {
+): Promise<RestoreProblem | null> {
   const allProjects = Object.values(snapshot.records.projects);
   const suspectProjects = allProjects.filter(({ id }) => suspectProjectIds?.has(id));
   const projects = new Set([...suspectProjects, ...listMissingProjects(context, snapshot)]);
 
   let completedCount = 0;
-  let failedCount = 0;
+  let problem: RestoreProblem | null = null;
   for (const project of projects) {
     onProgress({ completedCount: completedCount++, totalCount: projects.size });
     try {
       await restoreProject(context, snapshot, project, signal);
     } catch (error) {
+      if (isBackupError(error, 'device-storage')) return 'device-storage';
       const isDamaged = isBackupError(error, 'damaged') || isBackupError(error, 'not-a-backup');
       if (!isDamaged && !isApiError(error, 'not_found')) throw error;
-      failedCount++;
+      problem = 'pattern-damaged';
     }
   }
-  return failedCount;
+  return problem;
 }

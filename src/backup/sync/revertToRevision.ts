@@ -33,7 +33,9 @@ export async function revertToRevision(
   queue.enqueue(keptRecords.filter((change) => queue.isDeleted(change)));
   applyMerge();
   await flushWrites(storage);
-  const failedCount = await restoreProjects(context, target, options);
-  if (failedCount > 0)
-    throw new BackupError('damaged', `${failedCount} projects of the kept revision lack their files`);
+  const problem = await restoreProjects(context, target, options);
+  if (problem) {
+    const code = problem === 'device-storage' ? problem : 'damaged';
+    throw new BackupError(code, `A project of the kept revision was not restored: problem=${problem}`);
+  }
 }

@@ -6,7 +6,7 @@ import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY } from '@/storage';
 import type { BackupContext, Progress } from '../context';
 import { finishInterruptedMerge, healFromBase, pullRevision, readBase } from './pullRevision';
 import { pushPatternFiles, pushSnapshot, type FileProblem } from './pushSnapshot';
-import { restoreProjects } from './restoreProjects';
+import { restoreProjects, type RestoreProblem } from './restoreProjects';
 import { captureSnapshot } from '../device/captureSnapshot';
 
 /** Each attempt after the first follows another device's revision, or the upload of missing files. */
@@ -23,7 +23,7 @@ export interface SyncOptions {
 }
 
 /** `upload-needed`: the device has the server's data, and changes that it may not upload. */
-export type SyncResult = 'synced' | 'upload-needed' | FileProblem;
+export type SyncResult = 'synced' | 'upload-needed' | FileProblem | RestoreProblem;
 
 /** Queues the projects whose files need checking, so that their masks are read. Reads no file itself. */
 async function queueSuspectProjects(
@@ -63,7 +63,7 @@ async function attemptSync(context: BackupContext, options: SyncOptions): Promis
 
   const base = await readBase(context);
   const reportRestore = (progress: Progress): void => onProgress('restoring', progress);
-  const failedCount = await restoreProjects(context, base, {
+  const restoreProblem = await restoreProjects(context, base, {
     signal,
     suspectProjectIds,
     onProgress: reportRestore,
@@ -73,13 +73,13 @@ async function attemptSync(context: BackupContext, options: SyncOptions): Promis
   const unavailableIds = new Set(fileProblems.keys());
   const { snapshot, sequence, skippedRecords } = await captureSnapshot(context, base, unavailableIds);
   if (!isDeepEqual(snapshot, base)) {
-    if (!canUpload) return failedCount > 0 ? 'pattern-damaged' : 'upload-needed';
+    if (!canUpload) return restoreProblem ?? 'upload-needed';
     await pushSnapshot(context, snapshot, unavailableIds, signal);
   }
 
   const { patterns } = local.getRecords();
   const fileProblem = [...fileProblems].find(([patternId]) => patterns[patternId])?.[1];
-  const result = fileProblem ?? (failedCount + skippedRecords.length > 0 ? 'pattern-damaged' : 'synced');
+  const result = restoreProblem ?? fileProblem ?? (skippedRecords.length > 0 ? 'pattern-damaged' : 'synced');
   queue.acknowledge(sequence);
   await journal.update({ syncedRecordCount: result === 'synced' ? countRecords(local.getRecords()) : null });
   return result;

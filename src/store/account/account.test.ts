@@ -3,16 +3,25 @@ import { createEmptyRecords } from '@/domain/records';
 import { MemoryServer } from '@dev/standIns/memoryServer';
 import { runDuringNext, shareProject, syncInOrder } from '@dev/testing/backupScenarios';
 import { TEST_EMAIL } from '@dev/testing/signInTestAccount';
-import { startGuestDevice } from '@dev/testing/TestDevice';
+import { startGuestDevice, startSyncedDevice } from '@dev/testing/TestDevice';
 
 import { deleteProject } from '../projects';
 import { selectAccount, selectIsSessionExpired } from './selectors';
+import { sessionExpiryDismissed } from './slice';
 import { deleteAccount, requestSignInCode, setDisplayName, signOut, verifySignInCode } from './thunks';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 const getAccount = (device) => selectAccount(device.runtime.store.getState());
+const isSessionExpired = (device) => selectIsSessionExpired(device.runtime.store.getState());
+
+async function createExpiredDevice() {
+  const { server, account, phone } = await shareProject();
+  server.revokeTokens(account);
+  await phone.sync();
+  return phone;
+}
 
 async function verifyMailedCode(device, email, confirmMerge) {
   await device.dispatch(requestSignInCode(email));
@@ -43,9 +52,27 @@ test('a 401 returns to guest mode and keeps local data', async () => {
   server.revokeTokens(account);
   await phone.sync();
   expect(phone.status.kind).toBe('guest');
-  expect(selectIsSessionExpired(phone.runtime.store.getState())).toBe(true);
+  expect(isSessionExpired(phone)).toBe(true);
   expect(phone.services.tokenStore.token).toBeNull();
   expect(await phone.readContent()).toEqual(content);
+});
+
+test('an expired session is still reported after a restart', async () => {
+  const phone = await createExpiredDevice();
+  await phone.restart();
+  expect(isSessionExpired(phone)).toBe(true);
+});
+
+test.each([
+  ['a dismissal', (phone) => phone.dispatch(sessionExpiryDismissed())],
+  ['a sign-in', (phone) => phone.signIn()],
+])('an expired session is not reported after %s and a restart', async (_description, endNotice) => {
+  const phone = await createExpiredDevice();
+  await phone.restart();
+  await endNotice(phone);
+  await phone.runtime.storage.writeQueue.flush();
+  await phone.restart();
+  expect(isSessionExpired(phone)).toBe(false);
 });
 
 test('a locked keychain is not a sign-out', async () => {
@@ -160,4 +187,32 @@ test('a failed account deletion erases nothing', async () => {
   });
   expect(getAccount(phone)).not.toBeNull();
   expect(await phone.listDoneStitches(project.id)).toEqual([0, 1]);
+});
+
+test('the data kept from a deleted account joins another account only after confirmation', async () => {
+  const { phone } = await shareProject();
+  await phone.dispatch(deleteAccount({ shouldEraseDevice: false }));
+  expect(await verifyMailedCode(phone, 'other@example.com', async () => false)).toBe('cancelled');
+});
+
+test('a device whose account was deleted elsewhere backs up everything to the next account', async () => {
+  const { server, phone, tablet, project } = await shareProject();
+  await phone.dispatch(deleteAccount({ shouldEraseDevice: true }));
+  await tablet.sync();
+  await tablet.signIn();
+  const newPhone = await startSyncedDevice(server);
+  expect(await newPhone.listDoneStitches(project.id)).toEqual([0, 1]);
+});
+
+test('an erase during a download leaves no record or file', async () => {
+  const { phone, tablet } = await shareProject();
+  await tablet.addProject('Tulips');
+  await tablet.sync();
+  let erasing;
+  runDuringNext(phone, 'getFile', () => {
+    erasing = phone.dispatch(deleteAccount({ shouldEraseDevice: true }));
+  });
+  await phone.sync();
+  await erasing;
+  expect([phone.records, phone.services.files.entries.size]).toEqual([createEmptyRecords(), 0]);
 });

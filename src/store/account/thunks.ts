@@ -4,11 +4,13 @@ import type { Account } from '@/api';
 import { countRecords } from '@/domain/merge';
 
 import { resetDeviceId } from '../device';
-import type { AppThunk } from '../types';
-import { selectAccount } from './selectors';
+import type { AppStore } from '../createStore';
+import type { AppThunk, Dependencies } from '../types';
+import { selectAccount, selectIsSessionExpired } from './selectors';
 import { accountChanged, sessionExpired } from './slice';
 
 const ACCOUNT_KEY = 'device/account';
+const SESSION_EXPIRED_KEY = 'device/session-expired';
 
 /** The account stays stored after a sign-out, so that the next sign-in can tell whether it is another one. */
 const storedAccountSchema = z.object({
@@ -60,14 +62,29 @@ export function loadAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     const stored = await storage.values.read(ACCOUNT_KEY, storedAccountSchema);
     if (stored?.isSignedIn) dispatch(accountChanged(stored.account));
+    else if (await storage.values.read(SESSION_EXPIRED_KEY, z.boolean())) dispatch(sessionExpired());
     await dispatch(loadToken());
   };
 }
 
-/** Returns to guest mode when the server refuses the token. Returns the function that stops it. */
-export function watchSession(): AppThunk<() => void> {
-  return (dispatch, _getState, { api }) =>
-    api.session.subscribeToRejection(() => void dispatch(endSession(true)));
+/**
+ * Returns to guest mode when the server refuses the token. Stores that until the user has answered the notice, because
+ * it can happen in a background task. Returns the function that stops it.
+ */
+export function watchSession(store: AppStore, { api, storage }: Dependencies): () => void {
+  let wasExpired = false;
+  function saveExpiry(): void {
+    const isExpired = selectIsSessionExpired(store.getState());
+    if (isExpired !== wasExpired) void storage.values.write(SESSION_EXPIRED_KEY, isExpired);
+    wasExpired = isExpired;
+  }
+
+  saveExpiry();
+  const stopCallbacks = [
+    store.subscribe(saveExpiry),
+    api.session.subscribeToRejection(() => void store.dispatch(endSession(true))),
+  ];
+  return () => stopCallbacks.forEach((stop) => stop());
 }
 
 /** A reply that arrives after a sign-out is dropped. */
@@ -141,9 +158,12 @@ export function deleteAccount({
   return async (dispatch, _getState, { api, backup, storage }) => {
     await api.account.deleteAccount();
     await dispatch(endSession(false));
-    await storage.values.write(ACCOUNT_KEY, null);
-    await (shouldEraseDevice ? backup.eraseDevice() : backup.switchAccount(null));
+    // The stored account stays with the data, so that another account gets that data only after confirmation.
+    if (!shouldEraseDevice) return backup.switchAccount(null);
+
+    await backup.eraseDevice();
     // Logs that come back from an exported file must not collide with those written from now on.
-    if (shouldEraseDevice) dispatch(resetDeviceId());
+    dispatch(resetDeviceId());
+    await storage.values.write(ACCOUNT_KEY, null);
   };
 }

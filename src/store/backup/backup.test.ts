@@ -1,7 +1,12 @@
 import { ApiError } from '@/api';
-import { DEBOUNCE_MS, FIRST_RETRY_DELAY_MS, MAX_DEBOUNCE_MS } from '@/backup/sync/SyncScheduler';
+import {
+  DEBOUNCE_MS,
+  FIRST_RETRY_DELAY_MS,
+  MAX_DEBOUNCE_MS,
+  SESSION_IDLE_MS,
+} from '@/backup/sync/SyncScheduler';
 import { MemoryServer } from '@dev/standIns/memoryServer';
-import { runDuringNext, saveThread, shareProject } from '@dev/testing/backupScenarios';
+import { runDuringNext, saveThread, shareProject, syncInOrder } from '@dev/testing/backupScenarios';
 import { startGuestDevice, startSyncedDevice } from '@dev/testing/TestDevice';
 
 import { deleteProject, renameProject } from '../projects';
@@ -13,6 +18,14 @@ afterEach(() => jest.clearAllTimers());
 const countOperations = (device, name) =>
   device.api.connection.operations.filter((operation) => operation === name).length;
 const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
+
+/** Edits the project every 10 seconds. */
+async function editForMinutes(device, projectId, minuteCount) {
+  for (let step = 0; step < minuteCount * 6; step++) {
+    device.dispatch(renameProject(projectId, `Name ${step}`));
+    await jest.advanceTimersByTimeAsync(10_000);
+  }
+}
 
 describe('scheduling', () => {
   test('a burst of taps becomes one upload', async () => {
@@ -36,6 +49,22 @@ describe('scheduling', () => {
       await jest.advanceTimersByTimeAsync(1000);
     }
     expect(account.latestRevision).toBe(revision + 1);
+  });
+
+  test('the kept revisions still reach the start of an hour of work', async () => {
+    const { account, phone, project } = await shareProject();
+    const revision = account.latestRevision;
+    await editForMinutes(phone, project.id, 60);
+    expect(account.revisions.map((kept) => kept.revision)).toContain(revision);
+  });
+
+  test('the first change after a break is uploaded after the shortest delay', async () => {
+    const { phone, project } = await shareProject();
+    await editForMinutes(phone, project.id, 10);
+    await jest.advanceTimersByTimeAsync(SESSION_IDLE_MS);
+    await phone.mark(project.id, [2]);
+    await jest.advanceTimersByTimeAsync(DEBOUNCE_MS);
+    expect(phone.status.kind).toBe('up-to-date');
   });
 
   test('a tap after the first of a burst writes nothing for backup', async () => {
@@ -160,6 +189,18 @@ describe('subscription', () => {
     phone.services.billing.grantPlan('monthly');
     await runPendingWork();
     expect(account.latestRevision).toBe(revision + 1);
+  });
+
+  test('a deletion made during a lapse survives a merge and is uploaded on renewal', async () => {
+    const { phone, tablet, project } = await shareProject();
+    phone.services.billing.expirePlan();
+    await phone.dispatch(deleteProject(project.id));
+    await saveThread(tablet);
+    await syncInOrder(tablet, phone);
+    await phone.restart();
+    phone.services.billing.grantPlan('monthly');
+    await syncInOrder(phone, tablet);
+    expect([phone.records.projects, tablet.records.projects]).toEqual([{}, {}]);
   });
 
   test('a 403 pauses uploads until a new transaction', async () => {
