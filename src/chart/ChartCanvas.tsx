@@ -11,17 +11,18 @@ import type { ParkingMarker, Viewport } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import { useTheme } from '@/hooks/useTheme';
 
+import type { ChartFonts } from './chartFonts';
 import { drawFrame } from './frame/drawFrame';
 import { createFrameResources } from './frame/frameResources';
 import { useChartGestures, type ChartGestureHandlers, type DragAction } from './useChartGestures';
-import type { ChartFonts } from './chartFonts';
 import { useScene, type ChangeSource } from './useScene';
-import { clampViewport, getInitialViewport, getVisibleArea, type Size } from './viewport';
+import { clampViewport, getInitialViewport, panViewport, toViewPoint, type Size } from './viewport';
 
 export interface ChartCanvasHandle {
   getViewport(): Viewport;
-  getVisibleArea(): CellArea;
   jumpTo(viewport: Viewport): void;
+  /** Pans as far as needed for the row `y` to end above `maxViewY` points. */
+  revealRow(y: number, maxViewY: number): void;
 }
 
 export interface ChartCanvasProps {
@@ -97,8 +98,12 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
     ref,
     () => ({
       getViewport: () => viewport.get(),
-      getVisibleArea: () => getVisibleArea(viewport.get(), viewSize),
       jumpTo: (target) => scheduleOnUI(jumpTo, target),
+      revealRow(y, maxViewY) {
+        const current = viewport.get();
+        const overlap = toViewPoint(current, viewSize, { x: 0, y: y + 1 }).y - maxViewY;
+        if (overlap > 0) scheduleOnUI(jumpTo, panViewport(current, 0, -overlap));
+      },
     }),
     [jumpTo, viewSize, viewport],
   );

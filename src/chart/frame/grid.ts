@@ -8,6 +8,8 @@ import type { FrameResources } from './frameResources';
 
 export const TOP_RULER_HEIGHT = 20;
 export const LEFT_RULER_WIDTH = 26;
+/** No label is centered this close to the corner where the rulers meet. */
+const CORNER_CLEARANCE = 6;
 const MIN_LABEL_SPACING = 36;
 const LABEL_STEPS = [1, 5, 10];
 /** Half the height of a ruler's digits. */
@@ -101,7 +103,8 @@ export function drawRulers(
   const fillRect = (width: number, height: number, paint: SkPaint): void =>
     canvas.drawRect({ x: 0, y: 0, width, height }, paint);
   const drawCenteredText = (text: string, x: number, y: number): void => {
-    if (!rulerFont) return;
+    const isInCorner = x < LEFT_RULER_WIDTH + CORNER_CLEARANCE && y < TOP_RULER_HEIGHT + CORNER_CLEARANCE;
+    if (!rulerFont || isInCorner) return;
     canvas.drawText(
       text,
       x - rulerFont.getTextWidth(text) / 2,
@@ -125,5 +128,4 @@ export function drawRulers(
   forEachLabel(rows, (text, y) => drawCenteredText(text, LEFT_RULER_WIDTH / 2, y));
   drawCenterMark(getLinePosition(columns, columns.cellCount / 2), TOP_RULER_HEIGHT + 4, 0);
   drawCenterMark(LEFT_RULER_WIDTH + 4, getLinePosition(rows, rows.cellCount / 2), -90);
-  fillRect(LEFT_RULER_WIDTH, TOP_RULER_HEIGHT, paints.ruler);
 }

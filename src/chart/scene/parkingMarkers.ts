@@ -30,8 +30,8 @@ export function drawParkingMarkers(
     const verticalEnd = [corner[0], marker.y + Math.abs(offsetY - SIDE_LENGTH)];
     const sides = [corner, horizontalEnd, horizontalEnd, verticalEnd, verticalEnd, corner].flat();
     batch.addPolygon(threads[marker.threadIndex].rgb, [corner, horizontalEnd, verticalEnd].flat());
-    batch.addStrokes(Level.Edge, 'legs', colors.inkLight, 0.14, sides);
-    batch.addStrokes(Level.Thread, 'legs', colors.accent, 0.08, sides);
+    batch.addStrokes(Level.Edge, 'legs', colors.inkLight, 0.16, sides);
+    batch.addStrokes(Level.Thread, 'legs', colors.inkDark, 0.07, sides);
   }
   batch.draw(canvas);
 }

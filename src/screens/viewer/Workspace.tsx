@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ChartFonts } from '@/chart/chartFonts';
 import { Banner } from '@/components/common';
+import { useToastClearance } from '@/components/layout';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -24,7 +25,8 @@ import { useIsReadOnly } from './useViewerState';
 
 /** From this window width, in points, the legend stands beside the chart. */
 const SIDE_LEGEND_MIN_WIDTH = 768;
-const SIDE_LEGEND_WIDTH = 320;
+const SIDE_LEGEND_WIDTH = 340;
+const FLOATING_CONTROLS_HEIGHT = 56;
 
 type Panel = 'info' | 'layers' | 'legend' | 'preview' | 'celebration';
 
@@ -44,9 +46,11 @@ export function Workspace({ session, fonts }: WorkspaceProps): ReactElement {
   const isReadOnly = useIsReadOnly(session.projectId);
   const [panel, setPanel] = useState<Panel | null>(null);
   const [isSideLegendEnabled, setIsSideLegendEnabled] = useState(true);
+  const [dockHeight, setDockHeight] = useState(0);
   const hasSideLegend = isWide && isSideLegendEnabled;
   const closePanel = (): void => setPanel(null);
 
+  useToastClearance(dockHeight + FLOATING_CONTROLS_HEIGHT);
   useActiveSession(session, isReadOnly);
   useEffect(
     () =>
@@ -81,6 +85,7 @@ export function Workspace({ session, fonts }: WorkspaceProps): ReactElement {
           <View style={styles.fill}>
             <ChartPane session={session} fonts={fonts} isReadOnly={isReadOnly} />
             <View
+              onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
               style={[
                 styles.dock,
                 isCompact && styles.compactDock,

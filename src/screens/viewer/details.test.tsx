@@ -1,12 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { toViewPoint } from '@/chart/viewport';
 import { StitchShape } from '@/domain/pattern';
 import { putRecord } from '@/domain/records';
 import { saveRecords } from '@/store/records';
 import { buildChart } from '@dev/charts';
 import { PROJECT_NAME, renderViewer } from '@dev/testing/renderViewer';
-import { actOnChart, getChartColor, openProject, pressControl, tapCell } from '@dev/testing/viewer';
+import {
+  actOnChart,
+  getChartColor,
+  getViewport,
+  VIEW_SIZE,
+  openProject,
+  pressControl,
+  tapCell,
+} from '@dev/testing/viewer';
 
 const CHART = buildChart(['abbb', 'ccb.'], {
   title: 'Sampler',
@@ -175,6 +184,18 @@ describe('Inspect', () => {
     expect(screen.getByRole('button', { name: /DMC 797.*Full cross/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /DMC 310.*French knot/ })).toBeOnTheScreen();
     expect(getProject().doneCount).toBe(0);
+  });
+
+  test('moves a cell that its card would cover into view', async () => {
+    await renderViewer(CHART);
+    await pressControl('Inspect');
+    await tapCell(1, 1);
+
+    await actOnChart(() =>
+      fireEvent(screen.getByText('Column 2, row 2'), 'layout', { nativeEvent: { layout: { y: 320 } } }),
+    );
+
+    await waitFor(() => expect(toViewPoint(getViewport(), VIEW_SIZE, { x: 1, y: 2 }).y).toBe(308));
   });
 
   test('marks one stitch of the cell', async () => {

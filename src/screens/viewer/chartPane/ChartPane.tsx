@@ -1,9 +1,9 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { ChartCanvas, type ChartCanvasHandle } from '@/chart/ChartCanvas';
-import type { DragAction } from '@/chart/useChartGestures';
 import type { ChartFonts } from '@/chart/chartFonts';
+import type { DragAction } from '@/chart/useChartGestures';
 import type { Size } from '@/chart/viewport';
 import { createStitchFilter, getCellArea, type ChartPoint } from '@/domain/progress';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -20,8 +20,8 @@ import { ViewerHint } from './ViewerHint';
 import { useHiddenLayerIds, useParkingMarkers, useViewerField } from '../useViewerState';
 
 const DRAG_ACTIONS: Record<DragShape, DragAction> = { brush: 'stroke', rectangle: 'select', block: 'pan' };
-/** An inspected cell below this fraction of the view's height moves up to it, clear of the card. */
-const INSPECTED_CELL_MAX_FRACTION = 0.36;
+/** The least distance between an inspected cell and its card, in points. */
+const CARD_CLEARANCE = 12;
 
 interface ChartPaneProps {
   session: StitchingSession;
@@ -38,6 +38,7 @@ export function ChartPane({ session, fonts, isReadOnly }: ChartPaneProps): React
   const [viewSize, setViewSize] = useState<Size | null>(null);
   const [initialViewport] = useState(() => selectProject(store.getState(), projectId)?.lastViewport ?? null);
   const [lastInspectedCell, setInspectedCell] = useState<ChartPoint | null>(null);
+  const [cardTop, setCardTop] = useState<number | null>(null);
 
   const chartStyle = useAppSelector((state) => state.settings.chartStyle);
   const selectedTool = useViewerField(projectId, 'tool');
@@ -55,16 +56,12 @@ export function ChartPane({ session, fonts, isReadOnly }: ChartPaneProps): React
   );
   const nextStitch = useNextStitch({ session, filter, canvasRef, isReadOnly });
 
-  const inspectCell = useCallback((cell: ChartPoint | null) => {
-    setInspectedCell(cell);
-    const canvas = canvasRef.current;
-    if (!cell || !canvas) return;
-    const { top, bottom } = canvas.getVisibleArea();
-    const overlap = cell.y + 1 - (top + (bottom - top) * INSPECTED_CELL_MAX_FRACTION);
-    const viewport = canvas.getViewport();
-    if (overlap > 0) canvas.jumpTo({ ...viewport, y: viewport.y + overlap });
-  }, []);
-  const handlers = useChartHandlers({ session, filter, tool, dragShape, onInspect: inspectCell });
+  const handlers = useChartHandlers({ session, filter, tool, dragShape, onInspect: setInspectedCell });
+
+  useEffect(() => {
+    if (inspectedCell && cardTop !== null)
+      canvasRef.current?.revealRow(inspectedCell.y, cardTop - CARD_CLEARANCE);
+  }, [cardTop, inspectedCell]);
 
   const outlinedCell = inspectedCell ?? nextStitch.targetCell;
   const selection = useMemo(() => outlinedCell && getCellArea(outlinedCell), [outlinedCell]);
@@ -103,6 +100,7 @@ export function ChartPane({ session, fonts, isReadOnly }: ChartPaneProps): React
             cell={inspectedCell}
             isReadOnly={isReadOnly}
             onClose={() => setInspectedCell(null)}
+            onLayout={(event) => setCardTop(event.nativeEvent.layout.y)}
           />
         ) : (
           <>
@@ -121,7 +119,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
   chart: { flex: 1 },
   floating: {
     position: 'absolute',
-    top: spacing.sm,
+    top: 0,
     left: spacing.md,
     right: spacing.md,
     bottom: radii.lg + spacing.md,

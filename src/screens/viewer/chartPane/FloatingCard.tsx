@@ -1,24 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { IconButton, Text } from '@/components/common';
 import { SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const MAX_HEIGHT = 320;
+/** The height of the chart that stays uncovered above the card. */
+const MIN_CHART_HEIGHT = 56;
 
 interface FloatingCardProps {
   title: string;
   closeLabel: string;
   onClose: () => void;
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
 /** A card over the chart. Unlike a sheet, it leaves the chart usable. */
-export function FloatingCard({ title, closeLabel, onClose, children }: FloatingCardProps): ReactElement {
+export function FloatingCard({
+  title,
+  closeLabel,
+  onClose,
+  onLayout,
+  children,
+}: FloatingCardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View onLayout={onLayout} style={styles.card}>
       <View style={styles.header}>
         <Text variant="bodyStrong" accessibilityRole="header" style={styles.title}>
           {title}
@@ -37,6 +46,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     width: '100%',
     maxWidth: SIZES.dialogMaxWidth,
     maxHeight: MAX_HEIGHT,
+    marginTop: MIN_CHART_HEIGHT,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Chip, Icon, Text, ThreadSymbol, Touchable } from '@/components/common';
 import { isStitchDone, STITCH_TYPE_BY_SHAPE } from '@/domain/pattern';
@@ -18,10 +18,17 @@ interface InspectCardProps {
   cell: ChartPoint;
   isReadOnly: boolean;
   onClose: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 /** Lists every visible stitch of a cell. Its actions apply to the thread of the selected stitch. */
-export function InspectCard({ session, cell, isReadOnly, onClose }: InspectCardProps): ReactElement {
+export function InspectCard({
+  session,
+  cell,
+  isReadOnly,
+  onClose,
+  onLayout,
+}: InspectCardProps): ReactElement {
   const styles = useStyles();
   const { projectId, chart, progress } = session;
   const updateViewer = useUpdateViewer(projectId);
@@ -39,7 +46,7 @@ export function InspectCard({ session, cell, isReadOnly, onClose }: InspectCardP
   const canPark = selectedIndex !== undefined && !isReadOnly && !isStitchDone(progress.mask, selectedIndex);
 
   return (
-    <FloatingCard title={describeCell(cell)} closeLabel="Close details" onClose={onClose}>
+    <FloatingCard title={describeCell(cell)} closeLabel="Close details" onClose={onClose} onLayout={onLayout}>
       {stitchIndices.map((stitchIndex) => (
         <StitchRow
           key={stitchIndex}

@@ -49,7 +49,7 @@ export function PieceOverlay({
     <Animated.View
       entering={FadeIn}
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
