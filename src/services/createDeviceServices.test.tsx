@@ -6,7 +6,7 @@ import { createTestApi } from '@dev/testing/createTestApi';
 import { createDeviceServices } from './createDeviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 // Importing it warns about Expo Go, which Jest resembles.

@@ -3,7 +3,7 @@ import { createCrypto } from './crypto';
 // The library's own mock of this native function leaves `output` empty.
 jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   digest: (algorithm, output, data) =>
-    output.set(require('node:crypto').createHash(algorithm).update(data).digest()),
+    output.set(jest.requireActual('node:crypto').createHash(algorithm).update(data).digest()),
 }));
 
 test('a SHA-256 is lowercase hexadecimal with two digits a byte', async () => {

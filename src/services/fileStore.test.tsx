@@ -28,9 +28,16 @@ test('a write replaces the whole of a longer file', async () => {
 });
 
 test('a file of several native writes reads back unchanged', async () => {
-  const bytes = new Uint8Array(2.5 * 2 ** 20).map((_, index) => index % 251);
+  const bytes = new Uint8Array(9 * 2 ** 20).map((_, index) => index % 251);
   await files.write(path, bytes);
   expect(Buffer.compare(await files.read(path), bytes)).toBe(0);
+});
+
+test('timers run during a large write', async () => {
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+  await files.write(path, new Uint8Array(9 * 2 ** 20));
+  expect(onTimeout).toHaveBeenCalled();
 });
 
 test('writeAt changes only the bytes at its offset', async () => {

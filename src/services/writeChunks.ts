@@ -1,7 +1,9 @@
 import { FileMode, type File } from 'expo-file-system';
 
-/** Each native call copies its bytes, and Android's Java heap may not have room for a whole file. */
-const MAX_WRITE_BYTES = 2 ** 20;
+import { yieldToEventLoop } from '@/formats';
+
+/** Each native call blocks the JavaScript thread and, on Android, copies its bytes to the Java heap. */
+const MAX_WRITE_BYTES = 4 * 2 ** 20;
 
 /**
  * Creates or overwrites `file`, with its parent directories. It uses a handle because `File.write` does not reject
@@ -16,6 +18,7 @@ export async function writeChunks(
   try {
     for await (const chunk of chunks) {
       for (let offset = 0; offset < chunk.length; offset += MAX_WRITE_BYTES) {
+        if (offset > 0) await yieldToEventLoop();
         handle.writeBytes(chunk.subarray(offset, offset + MAX_WRITE_BYTES));
       }
     }
