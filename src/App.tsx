@@ -4,7 +4,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
-import { ErrorBoundary } from '@/components/common';
 import { UiProvider } from '@/components/UiProvider';
 import { FONT_SOURCES } from '@/constants/fonts';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -60,15 +59,13 @@ function AppContent({ runtime }: { runtime: Runtime }) {
   if (isLoading) return null;
   return (
     <UiProvider themePreference={theme} isHapticsEnabled={isHapticsEnabled}>
-      <ErrorBoundary>
-        {status === 'failed' ? (
-          <StartupFailure onRetry={() => setAttempt(attempt + 1)} />
-        ) : (
-          <StorageNotices>
-            <RootNavigator />
-          </StorageNotices>
-        )}
-      </ErrorBoundary>
+      {status === 'failed' ? (
+        <StartupFailure onRetry={() => setAttempt(attempt + 1)} />
+      ) : (
+        <StorageNotices>
+          <RootNavigator />
+        </StorageNotices>
+      )}
     </UiProvider>
   );
 }

@@ -48,15 +48,15 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       },
       {
         heading: 'With an account',
-        text: 'We keep your email address, the name you choose, and a sign-in token for each device. We email you only sign-in codes. To prevent abuse, we count code requests by email address and internet address for a short time.',
+        text: 'We keep your email address, the name you choose, and a sign-in token for each device. We email you only sign-in codes. To prevent abuse, we count code requests and sign-in attempts by email address and internet address for a short time.',
       },
       {
         heading: 'Cloud backup',
-        text: 'With an account and Premium, your pattern files, progress, stitching log, goals and supplies are stored on our server, with a random identifier for each of your devices. The last 30 versions are kept. They are not shared or sold.',
+        text: 'With an account and Premium, your pattern files, progress, stitching log, goals and supplies are stored on our server, with a random identifier for each of your devices. The last 30 versions are kept, also after Premium ends, until you delete your account. They are not shared or sold.',
       },
       {
         heading: 'Purchases',
-        text: 'Your app store handles payment, and we never see your card. If you are signed in, we keep the store’s transaction number, your plan and its end date.',
+        text: 'Your app store handles payment, and we never see your card. If you are signed in, we keep the store’s transaction number, your plan, and its purchase and end dates.',
       },
       {
         heading: 'Reminders',

@@ -7,9 +7,9 @@ import { setDisplayName, signOut } from '@/store/account';
 import { selectBackupStatus } from '@/store/backup';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { BackupStatusRow } from '../backup/BackupStatusRow';
 import { describeRequestError } from './describeRequestError';
 import { useAccountOrLeave } from './useAccountOrLeave';
+import { BackupStatusRow } from '../backup/BackupStatusRow';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -95,7 +95,7 @@ export function CodeStep({ email, onChangeEmail, onDone }: CodeStepProps) {
       <EmptyState
         isCompact
         title="Check your email"
-        message={`We sent a six-digit code to ${email}. It works for 10 minutes.`}
+        message={`We’re sending a six-digit code to ${email}. It works for 10 minutes.`}
       />
       <CodeInput code={code} isInvalid={isCodeRefused(verification.error)} onChange={changeCode} />
       {error && <Banner tone="error" message={describeRequestError(error)} />}

@@ -20,8 +20,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { listBackupRevisions, restoreBackupRevision } from '@/store/backup';
 import { useAppDispatch } from '@/store/hooks';
 
-import { useAccountOrLeave } from '../account/useAccountOrLeave';
 import { describeBackupError } from './describeBackupError';
+import { useAccountOrLeave } from '../account/useAccountOrLeave';
 
 export function BackupHistoryScreen() {
   const dispatch = useAppDispatch();

@@ -8,8 +8,8 @@ import { backUpNow } from '@/store/backup';
 import { selectIsPremium } from '@/store/entitlement';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { RestorePurchasesRow } from '../paywall/RestorePurchasesRow';
 import { useBackupStatus } from './useBackupStatus';
+import { RestorePurchasesRow } from '../paywall/RestorePurchasesRow';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>) {
   const dispatch = useAppDispatch();

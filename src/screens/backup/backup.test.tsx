@@ -38,13 +38,13 @@ test('a change shows as waiting until it is uploaded', async () => {
 
 test('losing the connection shows as offline', async () => {
   const { services } = await openMore();
-  act(() => services.network.setOnline(false));
+  await act(async () => services.network.setOnline(false));
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
 test('a lapse shows as paused', async () => {
   const { services } = await openMore();
-  act(() => services.billing.expirePlan());
+  await act(async () => services.billing.expirePlan());
   expect(screen.getByText('Backup is paused')).toBeOnTheScreen();
 });
 
