@@ -1,7 +1,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import type { Runtime } from '@/runtime';
-import { sessionExpired } from '@/store/account';
+import { accountChanged, sessionExpired } from '@/store/account';
+import { backupChanged } from '@/store/backup';
 import { readDesignFile, seedDesign } from '@dev/demo/seedDesign';
 
 import { defineScene } from '../support';
@@ -58,6 +59,27 @@ defineScene('projects-first', async ({ phone, page, capture }) => {
   await capture('unstarted');
   await page.evaluate((action) => crosslet.runtime.store.dispatch(action), sessionExpired());
   await capture('signed-out');
+});
+
+defineScene('projects-restoring', async ({ phone, page, capture }) => {
+  const restoreActions = [
+    accountChanged({ uid: 'uid', email: 'stitcher@example.com', displayName: null }),
+    backupChanged({ activity: 'restoring', progress: { completedCount: 2, totalCount: 5 } }),
+  ];
+  const startRestore = () =>
+    page.evaluate((actions) => {
+      // The account has no token, so a running sync would sign it out.
+      crosslet.runtime.stop();
+      actions.forEach((action) => crosslet.runtime.store.dispatch(action));
+    }, restoreActions);
+  await phone.launch();
+  await startRestore();
+  await capture('empty');
+
+  await phone.launch((runtime) => seedDesign(runtime, 'woodland-fox', 0.3));
+  await page.getByTestId('project-thumbnail').waitFor();
+  await startRestore();
+  await capture('list');
 });
 
 defineScene('projects-lapsed', async ({ phone, page, capture }) => {

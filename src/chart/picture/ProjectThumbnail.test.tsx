@@ -18,11 +18,20 @@ function changeProgress({ runtime: { store } }: RenderedApp) {
   return act(async () => store.dispatch(updateProject(projectId, { doneCount: 1, lastStitchedAt: 5 })));
 }
 
-async function renderThumbnail() {
-  const app = await renderApp({ seed: (runtime) => seedProject(runtime, buildChart(['ab'])) });
+async function renderThumbnail(rows = ['ab']) {
+  const app = await renderApp({ seed: (runtime) => seedProject(runtime, buildChart(rows)) });
   await findThumbnail();
   return app;
 }
+
+it.each([
+  [['ab', 'ba'], 'cover'],
+  [['a.', '.a'], 'contain'],
+])('the thumbnail of %j has contentFit=%s', async (rows, contentFit) => {
+  await renderThumbnail(rows);
+
+  expect(await findThumbnail()).toHaveProp('contentFit', contentFit);
+});
 
 it('shows a stored thumbnail without reading the chart or the mask', async () => {
   const app = await renderThumbnail();
@@ -58,11 +67,11 @@ it('redraws a thumbnail only once its screen is focused again', async () => {
 it('redraws a thumbnail whose file cannot be decoded', async () => {
   const app = await renderThumbnail();
   const [path] = listThumbnailPaths(app);
-  const pngBytes = app.services.files.entries.get(path);
+  const imageBytes = app.services.files.entries.get(path);
   app.services.files.entries.set(path, new Uint8Array(3));
   const image = await findThumbnail();
 
   await act(async () => image.props.onError({ nativeEvent: { error: 'truncated' } }));
 
-  await waitFor(() => expect(app.services.files.entries.get(path)).toEqual(pngBytes));
+  await waitFor(() => expect(app.services.files.entries.get(path)).toEqual(imageBytes));
 });

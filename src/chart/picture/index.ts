@@ -1,2 +1,2 @@
 export { ProjectThumbnail } from './ProjectThumbnail';
-export { renderPicture, type Picture, type PictureOptions } from './renderPicture';
+export { renderPicture } from './renderPicture';

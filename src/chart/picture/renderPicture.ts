@@ -1,4 +1,4 @@
-import { ImageFormat } from '@shopify/react-native-skia';
+import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 
 import { countDoneStitches, type Chart, type DoneMask, type Steps } from '@/domain/pattern';
 import { runInSlices } from '@/formats';
@@ -11,7 +11,7 @@ const MAX_CELL_SIZE = 48;
 /** From this share of stitched cells, a design counts as full coverage. */
 const FULL_COVERAGE_FRACTION = 0.9;
 
-export interface PictureOptions {
+interface PictureOptions {
   /** The maximum length of the design's longer side, in pixels. */
   maxSide: number;
   /** The fabric around the design, as a fraction of its longer side. */
@@ -19,8 +19,9 @@ export interface PictureOptions {
   signal?: AbortSignal;
 }
 
-export interface Picture {
-  pngBytes: Uint8Array;
+interface Picture {
+  /** The caller disposes it. */
+  image: SkImage;
   /** As `#RRGGBB`. */
   fabricRgb: string;
   /** Whether stitches fill the design's rectangle, so that it can be cropped like a photograph. */
@@ -50,10 +51,7 @@ function* drawPicture(chart: Chart, doneMask: DoneMask, options: PictureOptions)
     canvas.scale(scale, scale);
     canvas.translate(margin, margin);
     yield* drawStitches(canvas, { table, doneMask, threadColors: colors.threads, bounds, cellSize });
-    const image = surface.makeImageSnapshot();
-    const pngBytes = image.encodeToBytes(ImageFormat.PNG);
-    image.dispose();
-    return { pngBytes, fabricRgb: colors.fabricRgb, isFullCoverage };
+    return { image: surface.makeImageSnapshot(), fabricRgb: colors.fabricRgb, isFullCoverage };
   } finally {
     surface.dispose();
   }
@@ -63,7 +61,7 @@ function* drawPicture(chart: Chart, doneMask: DoneMask, options: PictureOptions)
  * Draws `chart` as stitches on fabric, cropped to the design, with the stitches that are not done faded.
  * It returns to the event loop as it works, and rejects with an `AbortError` if `options.signal` aborts.
  */
-export async function renderPicture(
+export async function renderImage(
   chart: Chart,
   doneMask: DoneMask,
   options: PictureOptions,
@@ -75,4 +73,16 @@ export async function renderPicture(
     // After an abort, this runs the generators' `finally` blocks, which free their Skia objects.
     steps.return(null);
   }
+}
+
+/** Draws `chart` as `renderImage` does, and encodes it as PNG. */
+export async function renderPicture(
+  chart: Chart,
+  doneMask: DoneMask,
+  options: PictureOptions,
+): Promise<Omit<Picture, 'image'> & { pngBytes: Uint8Array }> {
+  const { image, ...details } = await renderImage(chart, doneMask, options);
+  const pngBytes = image.encodeToBytes(ImageFormat.PNG);
+  image.dispose();
+  return { pngBytes, ...details };
 }

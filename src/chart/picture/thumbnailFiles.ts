@@ -1,3 +1,5 @@
+import { ImageFormat } from '@shopify/react-native-skia';
+
 import type { Project } from '@/domain/records';
 import { yieldToEventLoop } from '@/formats';
 import type { FileStore } from '@/services';
@@ -6,13 +8,21 @@ import { readProjectSnapshot } from '@/store/projects';
 import { selectProject } from '@/store/records';
 import type { AppThunk } from '@/store/types';
 
-import { renderPicture } from './renderPicture';
+import { renderImage } from './renderPicture';
 
 const FILE_PREFIX = 'thumbnail-';
 /** Incrementing it redraws every thumbnail. */
-const DRAWING_VERSION = 1;
-/** PNG encoding cannot be interrupted, and its duration grows with the pixel count. */
+const DRAWING_VERSION = 2;
+/** Encoding cannot be interrupted, and its duration grows with the pixel count. */
 const MAX_SIDE = 720;
+/**
+ * A full-coverage design is as detailed as a photograph, and JPEG encodes it four times as fast. A motif stays
+ * lossless, so that its fabric has exactly the color of the view behind it.
+ */
+const ENCODINGS = {
+  full: { suffix: 'full.jpg', format: ImageFormat.JPEG, quality: 95 },
+  motif: { suffix: 'motif.png', format: ImageFormat.PNG, quality: 100 },
+};
 /** Lets a screen transition end first, and skips the cards that only scroll past. */
 const RENDER_DELAY_MS = 300;
 
@@ -31,14 +41,14 @@ export function getThumbnailKey({ doneCount, lastStitchedAt }: Project): string 
   return `${FILE_PREFIX}${DRAWING_VERSION}-${doneCount}-${lastStitchedAt ?? 0}`;
 }
 
-/** The file name is `<key>_<fabric color>_<full or motif>.png`, so showing a thumbnail reads no other file. */
+/** The file name is `<key>_<fabric color>_<suffix>`, so showing a thumbnail reads no other file. */
 async function findThumbnail(files: FileStore, projectId: string, key: string): Promise<Thumbnail | null> {
   const directory = getProjectDirectory(projectId);
   const fileName = (await files.list(directory)).find((name) => name.startsWith(`${key}_`));
   const uri = fileName && (await files.getUri(`${directory}/${fileName}`));
   if (!uri) return null;
-  const [, fabricHex, coverage] = fileName.split('_');
-  return { uri, fabricRgb: `#${fabricHex}`, isFullCoverage: coverage === 'full.png' };
+  const [, fabricHex, suffix] = fileName.split('_');
+  return { uri, fabricRgb: `#${fabricHex}`, isFullCoverage: suffix === ENCODINGS.full.suffix };
 }
 
 export async function deleteThumbnails(files: FileStore, projectId: string): Promise<void> {
@@ -64,11 +74,18 @@ function renderThumbnail(
     if (existingThumbnail) return existingThumbnail;
 
     const { chart, doneMask } = await dispatch(readProjectSnapshot(projectId));
-    const picture = await renderPicture(chart, doneMask, { maxSide: MAX_SIDE, signal });
+    const { image, fabricRgb, isFullCoverage } = await renderImage(chart, doneMask, {
+      maxSide: MAX_SIDE,
+      signal,
+    });
+    const { suffix, format, quality } = isFullCoverage ? ENCODINGS.full : ENCODINGS.motif;
+    // Encoding takes as long as a slice of drawing, so it gets a task of its own.
+    await yieldToEventLoop();
+    const bytes = image.encodeToBytes(format, quality);
+    image.dispose();
     await deleteThumbnails(files, projectId);
     if (isObsolete()) return null;
-    const fileName = `${key}_${picture.fabricRgb.slice(1)}_${picture.isFullCoverage ? 'full' : 'motif'}.png`;
-    await files.write(`${getProjectDirectory(projectId)}/${fileName}`, picture.pngBytes);
+    await files.write(`${getProjectDirectory(projectId)}/${key}_${fabricRgb.slice(1)}_${suffix}`, bytes);
     return findThumbnail(files, projectId, key);
   };
 }

@@ -1,6 +1,6 @@
 import { PatternFileError } from '../patternFileError';
-import type { XmlScanner } from '../xml/xmlScanner';
 import { OxsAttribute, OxsElement } from './oxsNames';
+import type { XmlScanner } from '../xml/xmlScanner';
 
 export const CLOTH_INDEX = 0;
 

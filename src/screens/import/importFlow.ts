@@ -3,6 +3,7 @@ import {
   checkPatternFile,
   PatternFileError,
   readPattern,
+  yieldToEventLoop,
   type Omission,
   type PatternFileErrorCode,
 } from '@/formats';
@@ -77,6 +78,8 @@ export function runImport(
       const reportReadProgress = (fraction: number): void =>
         onProgress(READ_START_FRACTION + fraction * (READ_END_FRACTION - READ_START_FRACTION));
       reportReadProgress(0);
+      // The checksum, each slice of reading and the saving are synchronous, and must not add up to one long block.
+      await yieldToEventLoop();
       const { omissions, ...pattern } = await readPattern(
         { fileName, bytes },
         { signal, onProgress: reportReadProgress },
@@ -86,6 +89,7 @@ export function runImport(
 
       failure = 'save-failed';
       onProgress(1);
+      await yieldToEventLoop();
       const source = { ...pattern, fileName, bytes, sourceChecksum, sourceCatalogId };
       const project = await dispatch(createProject(source, signal));
       return { kind: 'opened', projectId: project.id, isNew: true };

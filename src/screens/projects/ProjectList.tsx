@@ -133,11 +133,13 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
       )}
       ListHeaderComponent={isSearching ? null : header}
       ListEmptyComponent={
-        isSearching ? (
-          <NoSearchResults query={query} onClear={onClearQuery} />
-        ) : (
-          <EmptyStatus status={status} hasCurrentProject={showsCurrentProject} onImport={onImport} />
-        )
+        <View style={styles.emptyState}>
+          {isSearching ? (
+            <NoSearchResults query={query} onClear={onClearQuery} />
+          ) : (
+            <EmptyStatus status={status} hasCurrentProject={showsCurrentProject} onImport={onImport} />
+          )}
+        </View>
       }
       // Otherwise the list would scroll to follow a card that moves when its project is stitched.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -150,5 +152,6 @@ export function ProjectList({ projects, query, onClearQuery, onImport }: Project
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg - CARD_MARGIN },
+  emptyState: { paddingHorizontal: CARD_MARGIN },
   header: { gap: SPACING.md, padding: CARD_MARGIN, paddingBottom: SPACING.xs },
 });
