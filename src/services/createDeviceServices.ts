@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { storeKitModule } from '../../modules/store-billing';
 import { createAppState } from './appState';
 import { createBackgroundTasks } from './backgroundTasks';
 import { createCrypto } from './crypto';
@@ -12,6 +11,7 @@ import { createReminders } from './reminders';
 import { createSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
 import { createTokenStore } from './tokenStore';
+import { storeKitModule } from '../../modules/store-billing';
 
 export function createDeviceServices(apiUrl: string): Services {
   const appState = createAppState();

@@ -8,9 +8,9 @@ import {
   type Entitlement,
 } from '@/domain/entitlement';
 
-import type { StoreKitModule, StoreTransaction } from '../../modules/store-billing';
 import type { AppState } from './appState';
 import type { Billing } from './billing';
+import type { StoreKitModule, StoreTransaction } from '../../modules/store-billing';
 
 const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
 
