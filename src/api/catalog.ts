@@ -23,17 +23,27 @@ export interface CatalogApi {
   downloadThumbnail(thumbUrl: string, options?: RequestOptions): Promise<Uint8Array>;
 }
 
-export function createCatalogApi(client: HttpClient): CatalogApi {
+/**
+ * Android and iOS keep an HTTP cache below XMLHttpRequest. It would answer a refresh with the previous listing,
+ * and a retried download with the same damaged body.
+ */
+const NO_CACHE_HEADERS = { 'Cache-Control': 'no-cache' };
+
+/** No request carries the token, because `fileUrl` and `thumbUrl` may name any origin. */
+export function createCatalogApi(client: Pick<HttpClient, 'sendPublic'>): CatalogApi {
+  function fetchJson<Body>(url: string, options?: RequestOptions, params?: CatalogQuery): Promise<Body> {
+    return client.sendPublic({ ...options, url, params, headers: NO_CACHE_HEADERS });
+  }
+
   return {
-    listEntries: (params, options) => client.sendPublic({ ...options, url: '/catalog', params }),
-    listCollections: (options) => client.sendPublic({ ...options, url: '/catalog/collections' }),
-    getEntry: (id, options) => client.sendPublic({ ...options, url: `/catalog/${encodeURIComponent(id)}` }),
+    listEntries: (query, options) => fetchJson('/catalog', options, query),
+    listCollections: (options) => fetchJson('/catalog/collections', options),
+    getEntry: (id, options) => fetchJson(`/catalog/${encodeURIComponent(id)}`, options),
     async downloadFile({ fileUrl, fileSize }, { signal, onProgress } = {}) {
       const buffer = await client.sendPublic<ArrayBuffer>({
         url: fileUrl,
         responseType: 'arraybuffer',
-        // A retry must not receive the same damaged body from an HTTP cache.
-        headers: { 'Cache-Control': 'no-cache' },
+        headers: NO_CACHE_HEADERS,
         timeout: TRANSFER_TIMEOUT_MS,
         signal,
         onDownloadProgress: ({ loaded }) => onProgress?.(Math.min(loaded / fileSize, 1)),
