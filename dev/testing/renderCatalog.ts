@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+/// <reference types="jest" />
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { CatalogEntryDetail } from '@/api';
 import { createDoneMask } from '@/domain/pattern';
@@ -10,6 +12,9 @@ import { renderApp, type RenderedApp } from './renderApp';
 import { seedCatalog } from './seedCatalog';
 import type { Seed } from './seedStorage';
 import { buildChart } from '../charts';
+
+// By default react-query notifies components from a timer, which can fire after `act` or `waitFor` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Renders the app on its first tab, with a server that lists `entries`. Each has a valid OXS file. */
 export async function renderWithCatalog(
@@ -26,6 +31,30 @@ export function openCatalog({ user }: RenderedApp): Promise<void> {
   return user.press(screen.getByRole('tab', { name: 'Patterns' }));
 }
 
+/** Opens the Patterns tab and waits until the snapshot and its thumbnails are stored. */
+export async function renderCachedCatalog(entries: CatalogEntryDetail[]): Promise<RenderedApp> {
+  const app = await renderWithCatalog(entries);
+  await openCatalog(app);
+  await waitFor(() => expect(app.services.files.entries.size).toBe(entries.length));
+  await screen.findByLabelText(entries[0].collection.title);
+  return app;
+}
+
+export function typeSearch(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Search free patterns'), text);
+}
+
+export function listCardTitles(): string[] {
+  return screen
+    .queryAllByRole('button', { name: /, \d+ × / })
+    .map((card) => String(card.props.accessibilityLabel).split(',')[0]);
+}
+
+/** Ignores the order, because FlashList recycles rows out of order. */
+export function waitForCardTitles(expectedTitles: string[]): Promise<void> {
+  return waitFor(() => expect(listCardTitles().sort()).toEqual([...expectedTitles].sort()));
+}
+
 export function findCards(title: string) {
   return screen.findAllByRole('button', { name: new RegExp(`^${title}, \\d+ × `) });
 }
@@ -38,6 +67,14 @@ export async function openEntry({ user }: RenderedApp, title: string): Promise<v
 export async function setAirplaneMode({ api, services }: RenderedApp, isEnabled: boolean): Promise<void> {
   api.connection.failure = isEnabled ? 'offline' : null;
   await act(() => Promise.resolve(services.network.setOnline(!isEnabled)));
+}
+
+/** Ends on the Patterns tab. */
+export async function restartInAirplaneMode(app: RenderedApp): Promise<void> {
+  await setAirplaneMode(app, true);
+  await app.restart();
+  await act(() => Promise.resolve(app.services.appState.setForeground(true)));
+  await openCatalog(app);
 }
 
 /** Holds back each request for `heldOperation` until the returned function is called. */

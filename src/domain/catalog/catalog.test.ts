@@ -17,6 +17,9 @@ describe('search', () => {
     buildCatalogEntry('Winter Fox'),
     buildCatalogEntry('Celtic Cross'),
     buildCatalogEntry('Roses'),
+    buildCatalogEntry('Tromsø Star'),
+    buildCatalogEntry('Łowicz Rooster'),
+    buildCatalogEntry("Shepherd's Hut"),
   ];
 
   it.each([
@@ -29,6 +32,10 @@ describe('search', () => {
     ['foxes', ['Winter Fox']],
     ['roses', ['Roses']],
     ['cross', ['Celtic Cross']],
+    ['tromso', ['Tromsø Star']],
+    ['TROMSØ', ['Tromsø Star']],
+    ['lowicz', ['Łowicz Rooster']],
+    ['shepherd’s', ["Shepherd's Hut"]],
     ['.*', []],
   ])('"%s" matches %j', (typedText, expectedTitles) => {
     const matches = filterEntries(entries, { searchText: toSearchText(typedText) });

@@ -62,7 +62,6 @@ export function buildHomeRows(
   const gridRows = buildGridRows(entries, columnCount);
   if (gridRows.length <= FEATURED_ROW_COUNT) return gridRows;
   return [
-    { kind: 'heading', key: 'featured', title: 'Featured' },
     ...gridRows.slice(0, FEATURED_ROW_COUNT),
     ...carouselRows,
     { kind: 'heading', key: 'remaining', title: 'More to stitch' },

@@ -29,14 +29,43 @@ export function hasFacets({ collectionId, difficulty, format }: CatalogFacets): 
   return Boolean(collectionId ?? difficulty ?? format);
 }
 
+/** The server's transliteration of the Latin letters and typed punctuation that have no Unicode decomposition. */
+const ASCII_EQUIVALENTS: Partial<Record<string, string>> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ŋ: 'ng',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ŧ: 't',
+  þ: 'th',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+
+function foldText(text: string): string {
+  return normalizeSearchText(text).replace(
+    /[^ -~]/g,
+    (character) => ASCII_EQUIVALENTS[character] ?? character,
+  );
+}
+
 /** Applies the server's rule: every word of `searchText` occurs in the title, the tags or the collection's id. */
 export function filterEntries(
   entries: readonly CatalogEntry[],
   { searchText, collectionId, difficulty, format }: CatalogFilter,
 ): CatalogEntry[] {
-  const words = normalizeSearchText(searchText).split(' ');
+  const words = foldText(searchText).split(' ');
   const containsWords = ({ title, tags, collection }: CatalogEntry): boolean => {
-    const text = normalizeSearchText([title, ...tags, collection.id].join(' '));
+    const text = foldText([title, ...tags, collection.id].join(' '));
     return words.every((word) => text.includes(word));
   };
   return entries.filter(
@@ -51,5 +80,9 @@ export function filterEntries(
 /** Keeps the first entry with each id. Pages overlap if the catalog changes between two requests. */
 export function deduplicateEntries(entries: readonly CatalogEntry[]): CatalogEntry[] {
   const seenIds = new Set<string>();
-  return entries.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+  return entries.filter(({ id }) => {
+    const isFirst = !seenIds.has(id);
+    seenIds.add(id);
+    return isFirst;
+  });
 }

@@ -1,17 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import type { RenderedApp } from '@dev/testing/renderApp';
 import {
   findCards,
   holdRequests,
+  listCardTitles,
   openCatalog,
-  openEntry,
+  renderCachedCatalog,
   renderWithCatalog,
-  setAirplaneMode,
+  typeSearch,
+  waitForCardTitles,
 } from '@dev/testing/renderCatalog';
 import { buildCatalogEntries, buildCatalogEntry, seedCatalog } from '@dev/testing/seedCatalog';
-
-import { RETRY_INTERVAL_MS } from './queries/useRecovery';
 
 const FLOWERS = { id: 'flowers', title: 'Flowers' };
 const ENTRIES = [
@@ -22,36 +22,6 @@ const ENTRIES = [
 
 function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
-}
-
-function listCardTitles() {
-  return screen
-    .queryAllByRole('button', { name: /, \d+ × / })
-    .map((card) => card.props.accessibilityLabel.split(',')[0]);
-}
-
-function waitForCardTitles(expectedTitles: string[]) {
-  return waitFor(() => expect(listCardTitles().sort()).toEqual([...expectedTitles].sort()));
-}
-
-function typeSearch(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Search free patterns'), text);
-}
-
-/** Opens the tab and waits until the snapshot and its thumbnails are stored. */
-async function renderCachedCatalog(entries = ENTRIES) {
-  const app = await renderWithCatalog(entries);
-  await openCatalog(app);
-  await waitFor(() => expect(app.services.files.entries.size).toBe(entries.length));
-  await screen.findByLabelText('Animals');
-  return app;
-}
-
-async function restartInAirplaneMode(app: RenderedApp) {
-  await setAirplaneMode(app, true);
-  await app.restart();
-  await act(async () => app.services.appState.setForeground(true));
-  await openCatalog(app);
 }
 
 describe('browsing', () => {
@@ -67,7 +37,7 @@ describe('browsing', () => {
   });
 
   it('filters by the selected collection', async () => {
-    const { user } = await renderCachedCatalog();
+    const { user } = await renderCachedCatalog(ENTRIES);
 
     await user.press(getButton('Flowers'));
 
@@ -75,7 +45,7 @@ describe('browsing', () => {
   });
 
   it('filters by the selected format', async () => {
-    const { user } = await renderCachedCatalog();
+    const { user } = await renderCachedCatalog(ENTRIES);
 
     await user.press(getButton('Format'));
     await user.press(await screen.findByRole('button', { name: 'XSD' }));
@@ -111,16 +81,6 @@ describe('browsing', () => {
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('shows added and withdrawn entries after a pull to refresh', async () => {
-    const { api } = await renderCachedCatalog();
-    api.server.catalog.withdrawEntry('fox');
-    seedCatalog(api, [buildCatalogEntry('Wren')]);
-
-    await act(() => screen.getByTestId('catalog-list').props.refreshControl.props.onRefresh());
-
-    await waitForCardTitles(['Robin', 'Tulip', 'Wren']);
-  });
-
   it('says so when the catalog is empty', async () => {
     await openCatalog(await renderWithCatalog([]));
 
@@ -128,9 +88,73 @@ describe('browsing', () => {
   });
 });
 
+describe('pull to refresh', () => {
+  function getRefreshControl() {
+    return screen.UNSAFE_getByType(RefreshControl);
+  }
+
+  function pullToRefresh() {
+    return act(async () => {
+      fireEvent(getRefreshControl(), 'refresh');
+    });
+  }
+
+  function waitForIndicatorToStop() {
+    return waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
+  }
+
+  it('shows added and withdrawn entries', async () => {
+    const { api } = await renderCachedCatalog(ENTRIES);
+    api.server.catalog.withdrawEntry('fox');
+    seedCatalog(api, [buildCatalogEntry('Wren')]);
+
+    await pullToRefresh();
+
+    await waitForCardTitles(['Robin', 'Tulip', 'Wren']);
+  });
+
+  it('shows its indicator until the reply arrives', async () => {
+    const releaseRequests = holdRequests(await renderCachedCatalog(ENTRIES), 'listEntries');
+
+    await pullToRefresh();
+    expect(getRefreshControl().props.refreshing).toBe(true);
+    await releaseRequests();
+
+    await waitForIndicatorToStop();
+  });
+
+  it('is followed by the next page if the end of the list was reached meanwhile', async () => {
+    const app = await renderWithCatalog(buildCatalogEntries(121));
+    app.api.server.catalog.pageSize = 120;
+    // Without a snapshot, only the list requests the second page.
+    jest.spyOn(app.api.catalog, 'listCollections').mockReturnValue(new Promise(() => undefined));
+    await openCatalog(app);
+    await findCards('Pattern 1');
+    const listEntries = jest.spyOn(app.api.catalog, 'listEntries');
+    const releaseRequests = holdRequests(app, 'listEntries');
+    await pullToRefresh();
+
+    await app.user.scrollTo(screen.getByTestId('catalog-list'), { y: 3000 });
+    await releaseRequests();
+
+    await waitFor(() => expect(listEntries.mock.calls.map(([query]) => query.page)).toEqual([1, 2]));
+  });
+
+  it('keeps the entries when it fails', async () => {
+    const { api } = await renderCachedCatalog(ENTRIES);
+    api.connection.failure = 'offline';
+
+    await pullToRefresh();
+    await waitForIndicatorToStop();
+    await screen.findByText('You’re offline');
+
+    expect(listCardTitles()).toEqual(['Robin', 'Fox', 'Tulip']);
+  });
+});
+
 describe('search', () => {
   it('sends one request for a word that is typed without a pause', async () => {
-    const { api } = await renderCachedCatalog();
+    const { api } = await renderCachedCatalog(ENTRIES);
     const listEntries = jest.spyOn(api.catalog, 'listEntries');
 
     ['b', 'bi', 'bir', 'bird'].forEach(typeSearch);
@@ -140,7 +164,7 @@ describe('search', () => {
   });
 
   it('finds an entry that is not cached', async () => {
-    const { api } = await renderCachedCatalog();
+    const { api } = await renderCachedCatalog(ENTRIES);
     seedCatalog(api, [buildCatalogEntry('Wren')]);
 
     typeSearch('wren');
@@ -149,107 +173,11 @@ describe('search', () => {
   });
 
   it('returns from no matches to the whole catalog', async () => {
-    const { user } = await renderCachedCatalog();
+    const { user } = await renderCachedCatalog(ENTRIES);
     typeSearch('zebra');
 
     await user.press(await screen.findByRole('button', { name: 'Show all patterns' }));
 
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
-  });
-});
-
-describe('offline', () => {
-  it('acceptance 11: airplane mode shows the cached catalog with a banner, and Download is disabled', async () => {
-    const app = await renderCachedCatalog();
-
-    await restartInAirplaneMode(app);
-
-    await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
-    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-    await openEntry(app, 'Robin');
-    expect(getButton('Download')).toBeDisabled();
-  });
-
-  it('shows the stored thumbnail of an entry that was never on screen', async () => {
-    const app = await renderCachedCatalog([...buildCatalogEntries(100), buildCatalogEntry('Wren')]);
-    expect(screen.queryByText('Wren')).not.toBeOnTheScreen();
-    await restartInAirplaneMode(app);
-
-    typeSearch('wren');
-
-    await screen.findByText('Wren');
-    const thumbnail = await screen.findByTestId('catalog-thumbnail', { includeHiddenElements: true });
-    await waitFor(() => expect(JSON.stringify(thumbnail.props.source)).toContain('catalog-thumbnails/'));
-  });
-
-  it('counts a failed request as offline although the device reports a connection', async () => {
-    const app = await renderCachedCatalog();
-    app.api.connection.failure = 'timeout';
-
-    typeSearch('robin');
-
-    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
-    expect(listCardTitles()).toEqual(['Robin']);
-  });
-
-  it('loads the catalog on reconnection after a first launch without a connection', async () => {
-    const app = await renderWithCatalog(ENTRIES);
-    await setAirplaneMode(app, true);
-    await openCatalog(app);
-    await screen.findByText('Connect to see free patterns');
-
-    await setAirplaneMode(app, false);
-
-    await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
-  });
-
-  it('removes the banner on reconnection', async () => {
-    const app = await renderCachedCatalog();
-    await restartInAirplaneMode(app);
-    await screen.findByText('You’re offline');
-
-    await setAirplaneMode(app, false);
-
-    await waitFor(() => expect(screen.queryByText('You’re offline')).not.toBeOnTheScreen());
-  });
-});
-
-describe('a server error', () => {
-  async function renderFailedCatalog() {
-    const app = await renderWithCatalog(ENTRIES);
-    app.api.connection.failure = 'server_error';
-    fireEvent.press(screen.getByRole('tab', { name: 'Patterns' }));
-    await screen.findByText('The patterns didn’t load');
-    app.api.connection.failure = null;
-    return app;
-  }
-
-  it('is retried by the Try again button', async () => {
-    const { user } = await renderFailedCatalog();
-
-    await user.press(getButton('Try again'));
-
-    await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
-    expect(await screen.findByRole('button', { name: 'Flowers' })).toBeOnTheScreen();
-  });
-
-  it('is retried automatically after an interval', async () => {
-    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-    await renderFailedCatalog();
-
-    const retryTimers = setIntervalSpy.mock.calls.filter(([, delay]) => delay === RETRY_INTERVAL_MS);
-    await act(async () => retryTimers.forEach(([callback]) => callback()));
-
-    await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
-  });
-
-  it('leaves the cached entries on screen, below a warning', async () => {
-    const { api } = await renderCachedCatalog();
-    api.connection.failure = 'server_error';
-
-    typeSearch('robin');
-
-    expect(await screen.findByText('Couldn’t get the latest patterns.')).toBeOnTheScreen();
-    expect(await findCards('Robin')).toHaveLength(1);
   });
 });

@@ -1,9 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SearchField, Text } from '@/components/common';
+import { SearchField } from '@/components/common';
 import { Screen, ScreenHeader, useColumnCount } from '@/components/layout';
-import { SPACING } from '@/constants/theme';
 import {
   buildCarouselRows,
   buildGridRows,
@@ -17,7 +15,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { NoEntries, NoMatches } from './CatalogStates';
 import { EntryListView } from './EntryListView';
-import { FilterChips } from './FilterChips';
+import { FilterControls } from './FilterControls';
 import { useEntryList } from './queries/useEntryList';
 import { useCachedSnapshot, useSnapshotRefresh } from './queries/useSnapshot';
 import { useSearchText } from './useSearchText';
@@ -43,6 +41,11 @@ export function CatalogScreen() {
         : buildGridRows(list.entries, columnCount),
     [carouselRows, columnCount, isHome, list.entries],
   );
+
+  function getHeading(): string {
+    if (isHome) return 'Featured';
+    return list.status === 'loading' ? 'Searching…' : formatQuantity(list.totalCount, 'pattern');
+  }
 
   function clearFilter(): void {
     setTypedText('');
@@ -78,14 +81,12 @@ export function CatalogScreen() {
         filter={filter}
         onSeeAll={showAll}
         header={
-          <>
-            <FilterChips collections={snapshot?.collections ?? []} facets={facets} onChange={setFacets} />
-            {!isHome && list.totalCount > 0 && (
-              <Text variant="section" accessibilityRole="header" aria-live="polite" style={styles.count}>
-                {formatQuantity(list.totalCount, 'pattern')}
-              </Text>
-            )}
-          </>
+          <FilterControls
+            heading={getHeading()}
+            collections={snapshot?.collections ?? []}
+            facets={facets}
+            onChange={setFacets}
+          />
         }
         emptyState={
           isHome ? (
@@ -98,7 +99,3 @@ export function CatalogScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { paddingTop: SPACING.xs + SPACING.xxs, paddingBottom: SPACING.sm },
-});

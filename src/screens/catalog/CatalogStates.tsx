@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Banner, Button, EmptyState } from '@/components/common';
 import { hasFacets, type CatalogFilter } from '@/domain/catalog';
 
-import type { CatalogFailure } from './queries/useRecovery';
+import type { CatalogFailure } from './queries/useQueryFailure';
 
 /** In a shorter window, the tab bar would cover the button of a full-size state. */
 const MIN_FULL_SIZE_HEIGHT = 700;
@@ -52,13 +52,14 @@ interface NoMatchesProps {
 }
 
 export function NoMatches({ filter, isCacheOnly, onShowAll }: NoMatchesProps) {
+  const { height } = useWindowDimensions();
   const advice = hasFacets(filter)
     ? 'Try it with fewer filters.'
     : 'Try another word, such as bird, rose or star.';
   return (
     <EmptyState
       isCompact
-      motif="magnifier"
+      motif={height < MIN_FULL_SIZE_HEIGHT ? undefined : 'magnifier'}
       title="No patterns found"
       message={isCacheOnly ? `Only saved patterns were searched. ${advice}` : advice}
     >

@@ -89,6 +89,16 @@ describe('thumbnails', () => {
     expect(api.connection.operations).toEqual(['downloadThumbnail']);
   });
 
+  it('are stored under a name that contains nothing of their URL', async () => {
+    const { services, dispatch } = setUpCatalog();
+
+    await dispatch(cacheThumbnails(['https://crosslet.example/../../masks/robin']));
+
+    expect([...services.files.entries.keys()]).toEqual([
+      expect.stringMatching(/^catalog-thumbnails\/[0-9a-f]{64}$/),
+    ]);
+  });
+
   it('are deleted when their entry leaves the snapshot', async () => {
     const { dispatch } = setUpCatalog();
     await dispatch(cacheThumbnails(['/robin']));

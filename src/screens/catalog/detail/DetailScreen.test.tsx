@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FREE_PATTERN_COUNT } from '@/constants/limits';
 import { selectPatterns } from '@/store/records';
@@ -12,6 +12,7 @@ import {
   openCatalog,
   openEntry,
   renderWithCatalog,
+  restartInAirplaneMode,
   setAirplaneMode,
 } from '@dev/testing/renderCatalog';
 import { buildCatalogEntry } from '@dev/testing/seedCatalog';
@@ -162,10 +163,7 @@ describe('downloading', () => {
 describe('offline after a restart', () => {
   async function openEntryOffline(title: string) {
     const app = await renderDetail();
-    await setAirplaneMode(app, true);
-    await app.restart();
-    await act(async () => app.services.appState.setForeground(true));
-    await openCatalog(app);
+    await restartInAirplaneMode(app);
     await openEntry(app, title);
     return app;
   }

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { describeOwnedCount, summarizeThread, type CatalogThread } from '@/domain/catalog';
 import { useOwnership } from '@/hooks/useOwnership';
 
-import type { CatalogFailure } from '../queries/useRecovery';
+import type { CatalogFailure } from '../queries/useQueryFailure';
 
 const INITIAL_ROW_COUNT = 24;
 const SKELETON_ROW_COUNT = 3;

@@ -7,6 +7,7 @@ export const STALE_TIME_MS = 60 * 60 * 1000;
 export const catalogKeys = {
   cachedSnapshot: ['catalog', 'cached-snapshot'],
   snapshotRefresh: ['catalog', 'snapshot-refresh'],
+  getThumbnailCaching: (refreshedAt: number) => ['catalog', 'thumbnail-caching', refreshedAt],
   lists: ['catalog', 'list'],
   getList: (filter: CatalogFilter) => [...catalogKeys.lists, filter],
   getDetail: (entryId: string) => ['catalog', 'detail', entryId],

@@ -7,7 +7,8 @@ import { fetchDetail, readCachedDetail } from '@/store/catalog';
 import { useAppDispatch } from '@/store/hooks';
 
 import { catalogKeys, invalidateListings } from './queryKeys';
-import { useRecovery, type CatalogFailure } from './useRecovery';
+import { useAutomaticRetry } from './useAutomaticRetry';
+import { useQueryFailure, type CatalogFailure } from './useQueryFailure';
 
 interface EntryDetail {
   /** Until the server replies, the entry as it was listed or cached. */
@@ -39,8 +40,9 @@ export function useEntryDetail(entryId: string): EntryDetail {
     queryKey: catalogKeys.getDetail(entryId),
     queryFn: ({ signal }) => dispatch(fetchDetail(entryId, signal)),
   });
-  const retry = (): void => void query.refetch({ cancelRefetch: false });
-  const failure = useRecovery(query, retry);
+  const failure = useQueryFailure(query);
+  const retry = (): void => void query.refetch();
+  useAutomaticRetry(query.isError, retry);
 
   useEffect(() => {
     if (failure === 'not-found') void invalidateListings(queryClient);

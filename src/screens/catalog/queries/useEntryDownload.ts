@@ -9,7 +9,7 @@ import { downloadEntryFile, DownloadMismatchError } from '@/store/catalog';
 import { useAppDispatch } from '@/store/hooks';
 
 import { catalogKeys } from './queryKeys';
-import { classifyFailure, type CatalogFailure } from './useRecovery';
+import { classifyFailure, type CatalogFailure } from './useQueryFailure';
 
 export type DownloadFailure = CatalogFailure | 'mismatch';
 
@@ -19,6 +19,10 @@ interface EntryDownload {
   failure: DownloadFailure | null;
   start(): void;
   cancel(): void;
+}
+
+function classifyDownloadFailure(error: Error): DownloadFailure {
+  return error instanceof DownloadMismatchError ? 'mismatch' : classifyFailure(error);
 }
 
 /** Downloads the file of `entry` and starts its import. Leaving the screen cancels the download. */
@@ -39,6 +43,7 @@ export function useEntryDownload(entry: CatalogEntry): EntryDownload {
     controllerRef.current?.abort();
     reset();
   }, [reset]);
+  // The returned cleanup function runs when the screen loses focus.
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   function start(): void {
@@ -55,6 +60,10 @@ export function useEntryDownload(entry: CatalogEntry): EntryDownload {
     });
   }
 
-  const failure = error instanceof DownloadMismatchError ? 'mismatch' : error && classifyFailure(error);
-  return { fraction: isPending ? fraction : null, failure, start, cancel };
+  return {
+    fraction: isPending ? fraction : null,
+    failure: error ? classifyDownloadFailure(error) : null,
+    start,
+    cancel,
+  };
 }

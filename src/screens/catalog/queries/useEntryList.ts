@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { isApiError, type CatalogPage } from '@/api';
@@ -6,8 +11,12 @@ import { deduplicateEntries, filterEntries, type CatalogEntry, type CatalogFilte
 import { useDependencies } from '@/store/hooks';
 
 import { catalogKeys, invalidateListings, STALE_TIME_MS } from './queryKeys';
-import { useIsScreenVisible, useRecovery, type CatalogFailure } from './useRecovery';
+import { useAutomaticRetry } from './useAutomaticRetry';
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useQueryFailure, type CatalogFailure } from './useQueryFailure';
 import { useCachedSnapshot } from './useSnapshot';
+
+type LoadedPages = InfiniteData<CatalogPage>;
 
 export interface EntryList {
   entries: CatalogEntry[];
@@ -23,80 +32,85 @@ export interface EntryList {
   refresh(): Promise<void>;
 }
 
-/**
- * Lists the server's entries that match `filter`, which must be memoized.
- * The cached snapshot supplies the matches until the first page arrives, and after a failure.
- */
-export function useEntryList(filter: CatalogFilter): EntryList {
+function usePagesQuery(filter: CatalogFilter): UseInfiniteQueryResult<LoadedPages> {
   const { api } = useDependencies();
-  const queryClient = useQueryClient();
   const isVisible = useIsScreenVisible();
-  const { data: snapshot, isPending: isReadingCache } = useCachedSnapshot();
-  const queryKey = catalogKeys.getList(filter);
-  const query = useInfiniteQuery({
-    queryKey,
+  const { searchText, collectionId, difficulty, format } = filter;
+  const parameters = { q: searchText || undefined, collection: collectionId, difficulty, format };
+  return useInfiniteQuery({
+    queryKey: catalogKeys.getList(filter),
     queryFn: ({ pageParam, signal }) =>
-      api.catalog.listEntries(
-        {
-          q: filter.searchText || undefined,
-          collection: filter.collectionId,
-          difficulty: filter.difficulty,
-          format: filter.format,
-          page: pageParam,
-        },
-        { signal },
-      ),
+      api.catalog.listEntries({ ...parameters, page: pageParam }, { signal }),
     initialPageParam: 1,
     getNextPageParam: (lastPage, _pages, lastPageNumber) => (lastPage.next ? lastPageNumber + 1 : null),
     enabled: isVisible,
     staleTime: STALE_TIME_MS,
+    // `loadNextPage` does nothing during a refetch, and FlashList calls it again only for a new array.
+    structuralSharing: false,
   });
-  const { hasNextPage, isFetching } = query;
-  const pages = query.data?.pages;
+}
 
-  function retry(): void {
-    // `not_found` means that the catalog has shrunk, so the loaded pages are outdated too.
-    const canResume = query.isFetchNextPageError && !isApiError(query.error, 'not_found');
-    void (canResume ? query.fetchNextPage : query.refetch)({ cancelRefetch: false });
-    void queryClient.refetchQueries(
-      { queryKey: catalogKeys.snapshotRefresh, stale: true },
-      { cancelRefetch: false },
-    );
-  }
-  const failure = useRecovery(query, retry);
+function keepFirstPage({ pages, pageParams }: LoadedPages): LoadedPages {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
 
-  const usesCache = !pages || (failure !== null && hasNextPage);
+/**
+ * Lists the entries that match `filter`, which must be memoized: those of the loaded pages,
+ * then, until the last page has loaded, the remaining ones of the cached snapshot.
+ */
+export function useEntryList(filter: CatalogFilter): EntryList {
+  const queryClient = useQueryClient();
+  const { data: snapshot, isPending: isReadingCache } = useCachedSnapshot();
+  const query = usePagesQuery(filter);
+  const { data, hasNextPage, isError, isFetching } = query;
+  const failure = useQueryFailure(query);
+  useAutomaticRetry(isError, retryFailedRequest);
+
   const entries = useMemo(() => {
-    const serverEntries = pages?.flatMap((page) => page.results) ?? [];
-    const cachedEntries = usesCache && snapshot ? filterEntries(snapshot.entries, filter) : [];
+    const serverEntries = data?.pages.flatMap((page) => page.results) ?? [];
+    const isComplete = data !== undefined && !hasNextPage;
+    const cachedEntries = snapshot && !isComplete ? filterEntries(snapshot.entries, filter) : [];
     return deduplicateEntries([...serverEntries, ...cachedEntries]);
-  }, [filter, pages, snapshot, usesCache]);
+  }, [data, filter, hasNextPage, snapshot]);
 
   function getStatus(): EntryList['status'] {
-    if (pages || entries.length > 0) return 'ready';
+    if (data || entries.length > 0) return 'ready';
     if (!failure || isReadingCache) return 'loading';
     return snapshot ? 'ready' : 'unavailable';
   }
 
+  function loadNextPage(): void {
+    if (hasNextPage && !isFetching && !isError) void query.fetchNextPage();
+  }
+
+  function retryFailedRequest(): void {
+    if (isFetching) return;
+    // `not_found` means that the catalog has shrunk, so the loaded pages are outdated too.
+    if (query.isFetchNextPageError && !isApiError(query.error, 'not_found')) void query.fetchNextPage();
+    else void query.refetch();
+  }
+
+  function retry(): void {
+    retryFailedRequest();
+    // The snapshot supplies the collections, and its request has probably failed as well.
+    void queryClient.invalidateQueries({ queryKey: catalogKeys.snapshotRefresh });
+  }
+
+  function refresh(): Promise<void> {
+    // A refetch requests every loaded page in sequence, but the user is at the top of the list.
+    if (data && !failure) queryClient.setQueryData(catalogKeys.getList(filter), keepFirstPage(data));
+    return invalidateListings(queryClient);
+  }
+
   return {
     entries,
-    totalCount: pages && !failure ? pages[0].count : entries.length,
+    totalCount: data && !failure ? data.pages[0].count : entries.length,
     status: getStatus(),
     failure,
     isFetching,
     hasNextPage,
-    loadNextPage() {
-      if (hasNextPage && !isFetching && !query.isError) void query.fetchNextPage();
-    },
+    loadNextPage,
     retry,
-    async refresh() {
-      // A refetch requests every loaded page in sequence, and the user is at the top of the list.
-      queryClient.setQueryData<InfiniteData<CatalogPage>>(queryKey, (data) =>
-        data && data.pages.length > 1 && !failure
-          ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-          : undefined,
-      );
-      await invalidateListings(queryClient);
-    },
+    refresh,
   };
 }
