@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -6,6 +6,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** In points at a font scale of 1. The action wraps below a message that would be narrower. */
+const MIN_CONTENT_WIDTH = 190;
 
 const TONE_APPEARANCES = {
   info: { icon: 'information-circle', textTone: 'primary', background: 'primaryTint' },
@@ -24,10 +27,16 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', title, message, action, style }: BannerProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { icon, textTone, background } = TONE_APPEARANCES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <View accessible accessibilityRole="alert" aria-live="polite" style={styles.content}>
+      <View
+        accessible
+        accessibilityRole="alert"
+        aria-live="polite"
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Icon name={icon} size={20} tone={textTone} />
         <View style={styles.labels}>
           {title ? (
@@ -65,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
     gap: 10,
     paddingVertical: SPACING.md,
   },

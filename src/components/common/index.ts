@@ -13,7 +13,6 @@ export { Chip, ChipRow } from './Chip';
 export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
-export { ErrorBoundary } from './ErrorBoundary';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

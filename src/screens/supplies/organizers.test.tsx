@@ -25,6 +25,13 @@ async function submitThread(code) {
   await pressButton('Save');
 }
 
+async function openFabricForm() {
+  const app = await openSupplies(({ store }) => store.dispatch(saveRecords([putRecord('fabrics', FABRIC)])));
+  await app.user.press(screen.getByRole('radio', { name: 'Fabrics' }));
+  await pressButton(/^32-count linen/);
+  return app;
+}
+
 describe('adding a thread', () => {
   it('acceptance 8: adding DMC 310 again shows a duplicate prompt and makes no second record', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
@@ -140,11 +147,7 @@ describe('a change that syncs meanwhile', () => {
   });
 
   it('survives in a fabric whose size the form shows rounded', async () => {
-    const app = await openSupplies(({ store }) =>
-      store.dispatch(saveRecords([putRecord('fabrics', FABRIC)])),
-    );
-    await app.user.press(screen.getByRole('radio', { name: 'Fabrics' }));
-    await pressButton(/^32-count linen/);
+    const app = await openFabricForm();
     await typeInto('Pieces', '2');
     await syncFields(app, 'fabrics', 'linen', { widthCm: 30 });
     await pressButton('Save');
@@ -228,11 +231,7 @@ describe('fabrics and beads', () => {
   });
 
   it('keeps the stored size of a fabric that is opened and saved in inches', async () => {
-    const app = await openSupplies(({ store }) =>
-      store.dispatch(saveRecords([putRecord('fabrics', FABRIC)])),
-    );
-    await app.user.press(screen.getByRole('radio', { name: 'Fabrics' }));
-    await pressButton(/^32-count linen/);
+    const app = await openFabricForm();
     await typeInto('Pieces', '2');
     await pressButton('Save');
     expect(getRecords(app).fabrics.linen).toMatchObject({ ...FABRIC, quantity: 2 });
