@@ -1,4 +1,6 @@
+import { DeviceEventEmitter } from 'react-native';
 import RCTNetworking from 'react-native/Libraries/Network/RCTNetworking';
+import nativeSocket from 'react-native/Libraries/WebSocket/NativeWebSocketModule';
 
 // React Native's own XMLHttpRequest and WebSocket run here. Only their native modules are replaced.
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
@@ -17,12 +19,10 @@ jest.mock('react-native/Libraries/WebSocket/NativeWebSocketModule', () => ({
 }));
 
 // axios chooses its adapter when it is imported.
-globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
-globalThis.WebSocket = require('react-native/Libraries/WebSocket/WebSocket').default;
-const { DeviceEventEmitter } = require('react-native');
-const nativeSocket = require('react-native/Libraries/WebSocket/NativeWebSocketModule').default;
+globalThis.XMLHttpRequest = jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default;
+globalThis.WebSocket = jest.requireActual('react-native/Libraries/WebSocket/WebSocket').default;
 
-const { createServerApi } = require('.');
+const { createServerApi } = jest.requireActual('.');
 
 const REQUEST_ID = 1;
 

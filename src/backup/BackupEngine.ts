@@ -8,9 +8,8 @@ import { toBackupError } from './BackupError';
 import type { BackupContext, LocalState, Progress } from './context';
 import { eraseDevice } from './device/eraseDevice';
 import { exportFile, restoreFile, type ExportResult, type FileRestoreResult } from './exportFile';
-import { parseSnapshot } from './formats/snapshot';
 import { ChangeQueue } from './sync/ChangeQueue';
-import { finishInterruptedMerge } from './sync/pullRevision';
+import { fetchRevision, finishInterruptedMerge } from './sync/pullRevision';
 import type { FileProblem } from './sync/pushSnapshot';
 import { revertToRevision } from './sync/revertToRevision';
 import { runSync } from './sync/runSync';
@@ -94,7 +93,7 @@ export class BackupEngine {
   /** Like `requestSync`, and also tries again what the server refused and checks `damagedProjectId`'s files. */
   retrySync(damagedProjectId?: string): Promise<SyncOutcome> {
     if (damagedProjectId) this.damagedProjectIds.add(damagedProjectId);
-    void this.runExclusively(async () => this.forgetRefusals());
+    void this.runExclusively(async () => this.clearRefusals());
     this.waitingSync = null;
     return this.requestSync();
   }
@@ -115,7 +114,7 @@ export class BackupEngine {
   switchAccount(accountUid: string | null): Promise<void> {
     this.cancelSync();
     return this.runExclusively(async () => {
-      this.forgetRefusals();
+      this.clearRefusals();
       this.host.reportState({ outcome: null });
       await this.bindJournal(accountUid);
     });
@@ -131,8 +130,7 @@ export class BackupEngine {
     const restoring = this.runExclusively(async () => {
       const { signal } = this.controller;
       // It is fetched first, because the upload of the sync can remove the oldest kept revision.
-      const reply = await this.context.api.backup.getRecords({ revision }, { signal });
-      const kept = parseSnapshot(reply?.snapshot);
+      const kept = await fetchRevision(this.context, revision, signal);
       await this.sync(signal);
       const onProgress = (progress: Progress): void =>
         this.host.reportState({ activity: 'restoring', progress });
@@ -166,7 +164,7 @@ export class BackupEngine {
     return result;
   }
 
-  private forgetRefusals(): void {
+  private clearRefusals(): void {
     if (this.gate.pauseCause) this.gate.reset();
     this.fileProblems.clear();
   }

@@ -109,7 +109,7 @@ async function readSnapshot({ services }: BackupContext, archive: ArchiveReader)
   if ((await services.crypto.computeSha256(bytes)) !== archive.readText(CHECKSUM_NAME)) {
     throw new BackupError('damaged', `${SNAPSHOT_NAME} does not match its checksum`);
   }
-  return decodeSnapshot(bytes);
+  return runInSlices(decodeSnapshot(bytes), {});
 }
 
 /**

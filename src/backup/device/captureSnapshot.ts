@@ -1,4 +1,4 @@
-import { getCollection, isRecordEdited, type AnyRecord } from '@/domain/merge';
+import { getCollection, isDeepEqual, isRecordEdited, type AnyRecord } from '@/domain/merge';
 import type { DoneMask, Steps } from '@/domain/pattern';
 import {
   COLLECTION_NAMES,
@@ -47,6 +47,8 @@ function overlayRecords(
         target[id] = record;
     }
     for (const [id, record] of Object.entries(getCollection(localRecords, collection))) {
+      // Sharing the device's object makes later comparisons with this snapshot identity checks.
+      if (isDeepEqual(target[id], record)) target[id] = record;
       if (!isRecordEdited(target[id], record)) continue;
       // One invalid record would make every device refuse the whole snapshot.
       const validRecord: AnyRecord | undefined = RECORD_SCHEMAS[collection].safeParse(record).data;

@@ -50,13 +50,13 @@ test('a version 1 export restores', async () => {
 test('a snapshot from before a collection existed has that collection empty', () => {
   const snapshot = readSnapshotFixture();
   delete snapshot.records.beads;
-  expect(parseSnapshot(snapshot).records.beads).toEqual({});
+  expect(runSteps(parseSnapshot(snapshot)).records.beads).toEqual({});
 });
 
 test.each(['../settings', '__proto__'])('a snapshot with the project id %s is refused', (id) => {
   const snapshot = readSnapshotFixture();
   snapshot.records.projects[0].id = id;
-  expect(() => parseSnapshot(snapshot)).toThrow(expect.objectContaining({ code: 'damaged' }));
+  expect(() => runSteps(parseSnapshot(snapshot))).toThrow(expect.objectContaining({ code: 'damaged' }));
 });
 
 test.each([0, 1, 32_768, 98_304, 500_001])('%i bytes survive compression', (byteCount) => {

@@ -4,14 +4,22 @@ import { z } from 'zod';
 
 import { MAX_STITCH_COUNT } from '@/constants/limits';
 import { getCollection, type AnyRecord } from '@/domain/merge';
-import type { DoneMask, Steps } from '@/domain/pattern';
-import { COLLECTION_NAMES, createEmptyRecords, RECORD_SCHEMAS, type Records } from '@/domain/records';
+import { processInBatches, type DoneMask, type Steps } from '@/domain/pattern';
+import {
+  COLLECTION_NAMES,
+  createEmptyRecords,
+  RECORD_SCHEMAS,
+  type CollectionName,
+  type Records,
+} from '@/domain/records';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 import { compress, decompress } from './gzip';
 
 const SNAPSHOT_VERSION = 1;
+const RECORD_BATCH_SIZE = 32;
 
+const laterVersionSchema = z.object({ version: z.number().gt(SNAPSHOT_VERSION) });
 const uploadSchema = z.object({ id: z.string(), revision: z.int() });
 
 /** Everything that a user created, except the pattern files. Every project has its pattern and its mask. */
@@ -27,9 +35,7 @@ export interface Snapshot {
 const snapshotSchema = z.strictObject({
   version: z.literal(SNAPSHOT_VERSION),
   records: z.strictObject(
-    Object.fromEntries(
-      COLLECTION_NAMES.map((name) => [name, z.array(RECORD_SCHEMAS[name].strict()).optional()]),
-    ),
+    Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(z.unknown()).optional()])),
   ),
   masks: z.record(z.string(), z.base64()),
   uploads: z.record(z.string(), uploadSchema),
@@ -44,28 +50,38 @@ export function serializeSnapshot({ records, masks, uploads }: Snapshot): Record
   return { version: SNAPSHOT_VERSION, records: Object.fromEntries(lists), masks, uploads };
 }
 
-/** Throws a `BackupError` if `json` is damaged or comes from a later release. */
-export function parseSnapshot(json: unknown): Snapshot {
-  const isLaterVersion = z.object({ version: z.number().gt(SNAPSHOT_VERSION) }).safeParse(json).success;
-  const { data, error } = snapshotSchema.safeParse(json);
-  if (error) {
-    const isNewer = isLaterVersion || error.issues.every((issue) => issue.code === 'unrecognized_keys');
-    throw new BackupError(
-      isNewer ? 'newer-version' : 'damaged',
-      `Invalid snapshot: ${error.issues[0].message}`,
-    );
-  }
+function parseOrThrow<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+  const { data, error } = schema.safeParse(json);
+  if (!error) return data;
+  const isNewer = error.issues.every((issue) => issue.code === 'unrecognized_keys');
+  throw new BackupError(
+    isNewer ? 'newer-version' : 'damaged',
+    `Invalid snapshot: ${error.issues[0].message}`,
+  );
+}
 
-  const records = createEmptyRecords();
-  for (const name of COLLECTION_NAMES) {
-    const collection = getCollection(records, name);
-    for (const record of (data.records[name] ?? []) as AnyRecord[]) {
+function* parseCollection(name: CollectionName, list: unknown[], records: Records): Steps<void> {
+  const schema: z.ZodType<AnyRecord> = RECORD_SCHEMAS[name].strict();
+  const collection = getCollection(records, name);
+  const parseRange = (start: number, end: number): void => {
+    for (const json of list.slice(start, end)) {
+      const record = parseOrThrow(schema, json);
       // `in` also finds the names of Object.prototype, which cannot be keys.
       if (record.id in collection)
         throw new BackupError('damaged', `Repeated or reserved id=${record.id} in ${name}`);
       collection[record.id] = record;
     }
-  }
+  };
+  yield* processInBatches(list.length, parseRange, RECORD_BATCH_SIZE);
+}
+
+/** Throws a `BackupError` if `json` is damaged or comes from a later release. */
+export function* parseSnapshot(json: unknown): Steps<Snapshot> {
+  if (laterVersionSchema.safeParse(json).success)
+    throw new BackupError('newer-version', `The snapshot's version exceeds ${SNAPSHOT_VERSION}`);
+  const data = parseOrThrow(snapshotSchema, json);
+  const records = createEmptyRecords();
+  for (const name of COLLECTION_NAMES) yield* parseCollection(name, data.records[name] ?? [], records);
   for (const { id, patternId, totalCount } of Object.values(records.projects)) {
     if (!Object.hasOwn(records.patterns, patternId) || !data.masks[id] || totalCount > MAX_STITCH_COUNT) {
       throw new BackupError('damaged', `projectId=${id} lacks its pattern or mask, or has too many stitches`);
@@ -78,8 +94,8 @@ export function encodeSnapshot(snapshot: Snapshot): Uint8Array {
   return strToU8(JSON.stringify(serializeSnapshot(snapshot)));
 }
 
-export function decodeSnapshot(bytes: Uint8Array): Snapshot {
-  return parseSnapshot(decodeOrThrow('the snapshot', (): unknown => JSON.parse(strFromU8(bytes))));
+export function* decodeSnapshot(bytes: Uint8Array): Steps<Snapshot> {
+  return yield* parseSnapshot(decodeOrThrow('the snapshot', (): unknown => JSON.parse(strFromU8(bytes))));
 }
 
 /** Whether `snapshot` includes every upload of `ancestor`. If not, the server has lost revisions. */

@@ -11,7 +11,7 @@ import {
 import { BackupError } from '../BackupError';
 
 /** Far outside any chart, so that no reader's output is refused. */
-const MAX_COORDINATE = 10 * MAX_CHART_SIDE;
+const MAX_COORDINATE = 100 * MAX_CHART_SIDE;
 
 function throwDamage(description: string): never {
   throw new BackupError('damaged', `The chart has an invalid ${description}`);

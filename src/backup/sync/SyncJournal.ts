@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runInSlices } from '@/formats/runInSlices';
 import type { Services } from '@/services';
 import type { Storage } from '@/storage';
 
@@ -82,7 +83,7 @@ export class SyncJournal {
     if (!this.snapshotsById.has(file.id)) {
       const bytes = await this.services.files.read(`${SNAPSHOTS_DIRECTORY}/${file.id}`);
       if (!bytes || (await this.services.crypto.computeSha256(bytes)) !== file.checksum) return null;
-      this.snapshotsById.set(file.id, decodeSnapshot(bytes));
+      this.snapshotsById.set(file.id, await runInSlices(decodeSnapshot(bytes), {}));
     }
     return this.snapshotsById.get(file.id) ?? null;
   }

@@ -32,16 +32,19 @@ describe('damage on the device', () => {
     ['the journal is damaged', 'keyValueStore', /^backup\/journal/, '{'],
     ['every file is missing', 'files', /./, null],
     ['the project directory is missing', 'files', /^projects\//, null],
-  ])('the device is healed and the backup unchanged when %s', async (_description, store, pattern, value) => {
-    const { account, phone } = await shareProject();
-    await saveThread(phone);
-    await phone.sync();
-    const [content, revision] = [await phone.readContent(), account.latestRevision];
-    await phone.restart(() => changeEntries(phone.services[store].entries, pattern, value));
-    expect(await phone.sync()).toBe('synced');
-    expect(await phone.readContent()).toEqual(content);
-    expect(account.latestRevision).toBe(revision);
-  });
+  ])(
+    'the device is repaired and the backup unchanged when %s',
+    async (_description, store, pattern, value) => {
+      const { account, phone } = await shareProject();
+      await saveThread(phone);
+      await phone.sync();
+      const [content, revision] = [await phone.readContent(), account.latestRevision];
+      await phone.restart(() => changeEntries(phone.services[store].entries, pattern, value));
+      expect(await phone.sync()).toBe('synced');
+      expect(await phone.readContent()).toEqual(content);
+      expect(account.latestRevision).toBe(revision);
+    },
+  );
 
   test.each(['mask', 'chart', 'source'])('repairProject replaces a damaged %s file', async (name) => {
     const { phone, project } = await shareProject();

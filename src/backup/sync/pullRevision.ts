@@ -1,5 +1,6 @@
 import type { BackupRecords } from '@/api';
 import type { RecordChange } from '@/domain/records';
+import { runInSlices } from '@/formats/runInSlices';
 
 import type { BackupContext } from '../context';
 import type { SnapshotFile } from './SyncJournal';
@@ -11,6 +12,15 @@ import { createEmptySnapshot, isDescendant, parseSnapshot, type Snapshot } from 
 /** Without a readable base, the result is empty, and a merge against it keeps everything from both sides. */
 export async function readBase({ journal }: BackupContext): Promise<Snapshot> {
   return (await journal.readSnapshot(journal.state.base)) ?? createEmptySnapshot();
+}
+
+export async function fetchRevision(
+  { api }: BackupContext,
+  revision: number,
+  signal: AbortSignal,
+): Promise<Snapshot> {
+  const reply = await api.backup.getRecords({ revision }, { signal });
+  return runInSlices(parseSnapshot(reply?.snapshot), { signal });
 }
 
 async function commitIncoming(context: BackupContext, applyMerge: () => RecordChange[]): Promise<void> {
@@ -62,7 +72,9 @@ export async function pullRevision(
   signal: AbortSignal,
 ): Promise<void> {
   const { api, local } = context;
-  const remote = latest.snapshot ? parseSnapshot(latest.snapshot) : createEmptySnapshot();
+  const remote = latest.snapshot
+    ? await runInSlices(parseSnapshot(latest.snapshot), { signal })
+    : createEmptySnapshot();
   const { file, snapshot: base } = await findAncestor(context, remote);
   const overrulesDeletion = Object.values(local.getRecords().projects).some(
     (project) =>
@@ -73,15 +85,14 @@ export async function pullRevision(
   if (file && overrulesDeletion) {
     const revisions = (await api.backup.listRevisions()).map(({ revision }) => revision).reverse();
     for (const revision of revisions.filter((number) => number > file.revision && number < latest.revision)) {
-      const reply = await api.backup.getRecords({ revision }, { signal });
-      await mergeRevision(context, revision, parseSnapshot(reply?.snapshot));
+      await mergeRevision(context, revision, await fetchRevision(context, revision, signal));
     }
   }
   await mergeRevision(context, latest.revision, remote);
 }
 
 /** Brings back from the base what the device has lost: records other than projects, and the masks of queued projects. */
-export async function healFromBase(context: BackupContext): Promise<void> {
+export async function repairFromBase(context: BackupContext): Promise<void> {
   const base = await readBase(context);
   const applyMerge = await prepareMerge(context, base, base);
   applyMerge();

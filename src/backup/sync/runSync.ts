@@ -4,7 +4,7 @@ import type { RecordChange } from '@/domain/records';
 import { PATTERNS_DIRECTORY, PROJECTS_DIRECTORY } from '@/storage';
 
 import type { BackupContext, Progress } from '../context';
-import { finishInterruptedMerge, healFromBase, pullRevision, readBase } from './pullRevision';
+import { finishInterruptedMerge, repairFromBase, pullRevision, readBase } from './pullRevision';
 import { pushPatternFiles, pushSnapshot, type FileProblem } from './pushSnapshot';
 import { restoreProjects, type RestoreProblem } from './restoreProjects';
 import { captureSnapshot } from '../device/captureSnapshot';
@@ -51,7 +51,7 @@ async function pullChanges(context: BackupContext, signal: AbortSignal): Promise
     return false;
   if (!reply && !(await journal.readSnapshot(journal.state.base)))
     reply = await api.backup.getRecords({}, { signal });
-  await (reply ? pullRevision(context, reply, signal) : healFromBase(context));
+  await (reply ? pullRevision(context, reply, signal) : repairFromBase(context));
   return true;
 }
 
