@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Account } from '@/api';
 import { countRecords } from '@/domain/merge';
 
-import { resetDeviceId } from '../device';
 import type { AppStore } from '../createStore';
+import { resetDeviceId } from '../device';
 import type { AppThunk, Dependencies } from '../types';
 import { selectAccount, selectIsSessionExpired } from './selectors';
 import { accountChanged, sessionExpired } from './slice';
