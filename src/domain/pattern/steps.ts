@@ -5,7 +5,7 @@
 export type Steps<Result> = Generator<number | undefined, Result, void>;
 
 /** Iterations of a simple loop body that take a few milliseconds without a JIT compiler. */
-export const DEFAULT_BATCH_SIZE = 16_384;
+const DEFAULT_BATCH_SIZE = 16_384;
 
 /** Calls `processRange` for consecutive ranges that cover `0 .. count`, and yields after each. */
 export function* processInBatches(
