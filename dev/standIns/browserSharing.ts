@@ -15,6 +15,8 @@ export const browserSharing: Sharing = {
     const { name, mimeType, bytes } = await receiveFile(file);
     downloadBlob(name, new Blob([bytes], { type: mimeType }));
   },
+  // A download leaves no copy with the app.
+  deleteSharedFile: async () => undefined,
   async shareText(text) {
     downloadBlob('shared.txt', new Blob([text], { type: 'text/plain' }));
   },

@@ -34,6 +34,10 @@ export class MemorySharing implements Sharing {
     this.sharedTexts.push(text);
   }
 
+  async deleteSharedFile(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
+
   private assertAvailable(): void {
     if (!this.isAvailable) throw new Error('The share sheet is unavailable');
   }

@@ -1,5 +1,4 @@
 /// <reference types="jest" />
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { CatalogEntryDetail } from '@/api';
@@ -12,9 +11,6 @@ import { renderApp, type RenderedApp } from './renderApp';
 import { seedCatalog } from './seedCatalog';
 import type { Seed } from './seedStorage';
 import { buildChart } from '../charts';
-
-// By default react-query notifies components from a timer, which can fire after `act` or `waitFor` has ended.
-notifyManager.setScheduler(queueMicrotask);
 
 /** Renders the app on its first tab, with a server that lists `entries`. Each has a valid OXS file. */
 export async function renderWithCatalog(

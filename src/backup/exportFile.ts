@@ -2,7 +2,7 @@ import { toLocalDate } from '@/domain/goals';
 import { getCollection, mergeMasks, mergeRecord } from '@/domain/merge';
 import type { Steps } from '@/domain/pattern';
 import { COLLECTION_NAMES, createEmptyRecords, type Project } from '@/domain/records';
-import { runInSlices, type TaskOptions } from '@/formats/runInSlices';
+import { runInSlices, type TaskOptions } from '@/formats';
 import type { ExternalFile } from '@/services';
 
 import { BackupError } from './BackupError';

@@ -15,14 +15,21 @@ export interface SharedFile {
 export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** The last shared file stays in the cache, because the receiving app may read it after the sheet closes. */
+  deleteSharedFile(): Promise<void>;
 }
 
 export function createSharing(): Sharing {
+  const directory = new Directory(Paths.cache, 'shared');
+
+  async function deleteSharedFile(): Promise<void> {
+    if (directory.exists) directory.delete();
+  }
+
   return {
+    deleteSharedFile,
     async shareFile({ name, mimeType, chunks }) {
-      // The receiving app may read the file after the sheet closes, so it stays until the next share.
-      const directory = new Directory(Paths.cache, 'shared');
-      if (directory.exists) directory.delete();
+      await deleteSharedFile();
       const file = new File(directory, name);
       try {
         await writeChunks(file, chunks);

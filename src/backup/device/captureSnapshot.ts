@@ -8,7 +8,7 @@ import {
   type RecordReference,
   type Records,
 } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import type { BackupContext } from '../context';
 import { findMask } from './deviceFiles';

@@ -1,6 +1,6 @@
 import type { DoneMask } from '@/domain/pattern';
 import type { Pattern, Project } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 import { decodeChart, StorageError, type PatternFiles, type Storage } from '@/storage';
 
 import { BackupError, decodeOrThrow } from '../BackupError';

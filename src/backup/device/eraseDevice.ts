@@ -21,4 +21,5 @@ export async function eraseDevice(context: BackupContext): Promise<void> {
   await deleteFilesOf(context, deletions);
   await services.files.delete(PATTERNS_DIRECTORY);
   await services.files.delete(PROJECTS_DIRECTORY);
+  await services.sharing.deleteSharedFile();
 }

@@ -2,7 +2,7 @@ import { mergeMasks } from '@/domain/merge';
 import { countDoneStitches } from '@/domain/pattern';
 import { applyDoneCount } from '@/domain/projectStatus';
 import type { Project, RecordChange } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import type { BackupContext } from '../context';
 import { findMask, flushWrites } from './deviceFiles';

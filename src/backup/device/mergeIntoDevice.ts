@@ -2,7 +2,7 @@ import { isRecordEdited, isSameMask, listRecordChanges, mergeMasks, mergeRecords
 import { countDoneStitches, type DoneMask } from '@/domain/pattern';
 import { applyDoneCount } from '@/domain/projectStatus';
 import type { Project, RecordChange } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import type { BackupContext } from '../context';
 import { isProjectChanged } from './captureSnapshot';

@@ -1,5 +1,5 @@
 import type { Pattern } from '@/domain/records';
-import { runInSlices, type TaskOptions } from '@/formats/runInSlices';
+import { runInSlices, type TaskOptions } from '@/formats';
 import { getPatternDirectory } from '@/storage';
 
 import type { BackupContext } from '../context';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 import type { Services } from '@/services';
 import type { Storage } from '@/storage';
 

@@ -1,6 +1,6 @@
 import type { BackupRecords } from '@/api';
 import type { RecordChange } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import type { BackupContext } from '../context';
 import type { SnapshotFile } from './SyncJournal';

@@ -1,6 +1,6 @@
 import { isApiError } from '@/api';
 import type { Project } from '@/domain/records';
-import { runInSlices } from '@/formats/runInSlices';
+import { runInSlices } from '@/formats';
 
 import { isBackupError } from '../BackupError';
 import type { BackupContext, Progress } from '../context';

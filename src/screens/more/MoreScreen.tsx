@@ -4,9 +4,9 @@ import type { TabScreenProps } from '@/navigation/routes';
 import { selectAccount, selectIsSessionExpired } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
 
+import { AccountCard } from './AccountCard';
 import { describeSubscription } from '../paywall/describeSubscription';
 import { RestorePurchasesRow } from '../paywall/RestorePurchasesRow';
-import { AccountCard } from './AccountCard';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const account = useAppSelector(selectAccount);

@@ -179,6 +179,13 @@ test('deleting the account with erase leaves no record, file or address on the d
   expect([...phone.services.keyValueStore.entries].join()).not.toMatch(/Robin|Damaged note|example\.com/);
 });
 
+test('deleting the account with erase removes the cached export', async () => {
+  const { phone } = await shareProject();
+  await phone.services.sharing.shareFile({ name: 'Backup.zip', mimeType: 'application/zip', chunks: [] });
+  await phone.dispatch(deleteAccount({ shouldEraseDevice: true }));
+  expect(phone.services.sharing.sharedFiles).toEqual([]);
+});
+
 test('a failed account deletion erases nothing', async () => {
   const { phone, project } = await shareProject();
   phone.api.connection.failure = 'offline';
