@@ -7,7 +7,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/*.ts', 'e2e/screenshot
 
 /** Directories of src/, from the top layer down. A module imports only from its own layer and those below. */
 const LAYERS = [
-  ['screens', 'navigation'],
+  ['screens'],
   ['components', 'chart', 'hooks', 'store'],
   ['backup', 'sockets'],
   ['api', 'storage'],
@@ -22,6 +22,13 @@ const layerZones = LAYERS.slice(1).map((layer, layerIndex) => ({
     .map((directory) => `./src/${directory}`),
   message: 'A lower layer must not import from a higher one (see LAYERS in eslint.config.js).',
 }));
+
+const navigationZone = {
+  target: LAYERS.flat().map((directory) => `./src/${directory}`),
+  from: './src/navigation',
+  except: ['./routes.ts'],
+  message: 'The navigators import the screens. Other modules may import only the route types.',
+};
 
 const productionZone = {
   target: ['./index.ts', './src', './modules'],
@@ -82,7 +89,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, productionZone] },
+        { basePath: __dirname, zones: [...layerZones, navigationZone, productionZone] },
       ],
       'no-restricted-properties': [
         'error',
