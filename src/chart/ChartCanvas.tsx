@@ -75,6 +75,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
   );
   const rulerFont = fonts?.rulerFont ?? null;
   const recorder = useMemo(() => Skia.PictureRecorder(), []);
+  // Frames are left to garbage collection, which counts their native size: the canvas may still hold any of them.
   const frame = useDerivedValue(() => {
     drawFrame(recorder.beginRecording(), resources, {
       viewport: viewport.get(),
@@ -112,6 +113,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {/* The default, P3, would convert the flag pixels that the cell shader reads. */}
         <Canvas colorSpace="srgb" style={styles.canvas}>
           {picture}
         </Canvas>

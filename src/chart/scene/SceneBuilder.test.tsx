@@ -91,6 +91,11 @@ test.each([
   expect(listCoveredCorners(scene)).toEqual(expectedCorners);
 });
 
+test('an undone quarter stitch leaves empty a corner that an undone petite stitch fills', () => {
+  expect(createCellScene('QuarterTopLeft').getColor(0.44, 0.06)).toBe(BACKGROUND);
+  expect(createCellScene('PetiteTopLeft').getColor(0.44, 0.06)).toBe(RED);
+});
+
 test('a done three-quarter stitch leaves the opposite corner empty', () => {
   const scene = createCellScene('ThreeQuarterTopLeft');
 
@@ -141,6 +146,17 @@ test.each(['■', 'I'])('the symbol %s is centered in its cell', (symbol) => {
   );
 
   expect(Math.abs((inkedRows[0] + inkedRows.at(-1) + 1) / 2 - CELL_SIZE / 2)).toBeLessThanOrEqual(1);
+});
+
+test('a scene still draws its stitches after its tiles are disposed', () => {
+  const { builder } = createScene(buildChart(['b']));
+  const { lower } = builder.build(createRequest(0, 0, 1), []);
+
+  builder.invalidateAll();
+
+  const surface = Skia.Surface.Make(1, 1);
+  surface.getCanvas().drawPicture(lower);
+  expect(readPixel(surface, { x: 0, y: 0 })).toBe(RED);
 });
 
 test('panning over a whole chart keeps a bounded number of tiles', () => {

@@ -5,7 +5,6 @@ import { createStitchFilter, listPendingMarkers, type IndexedStitches } from '@/
 import type { ParkingMarker } from '@/domain/records';
 
 import { buildTile, disposeTile, OVERHANG, recordPicture, type Tile, type TileSource } from './buildTile';
-import { getCellShader } from './cellShader';
 import { createPalette, type ChartAppearance } from './palette';
 import { drawParkingMarkers } from './parkingMarkers';
 import type { SymbolPainter } from './SymbolPainter';
@@ -132,13 +131,11 @@ export class SceneBuilder {
     paint.setAntiAlias(false);
     for (const { area, cells } of tiles) {
       if (!cells) continue;
-      const shader = getCellShader().makeShaderWithChildren([pixelSize], [cells]);
-      paint.setShader(shader);
+      paint.setShader(cells.getShader(pixelSize));
       canvas.save();
       canvas.translate(area.left, area.top);
       canvas.drawRect({ x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE }, paint);
       canvas.restore();
-      shader.dispose();
     }
     paint.dispose();
   }

@@ -1,13 +1,10 @@
 import {
   ClipOp,
-  FilterMode,
-  MipmapMode,
   Skia,
-  TileMode,
   type SkCanvas,
   type SkPicture,
+  type SkPictureRecorder,
   type SkRect,
-  type SkShader,
 } from '@shopify/react-native-skia';
 
 import { isStitchDone, StitchShape, type PatternThread } from '@/domain/pattern';
@@ -22,8 +19,7 @@ import {
   type StitchGeometry,
 } from '@/domain/progress';
 
-import { createImage } from '../pixels';
-import { DONE_FLAG, FLAGS_BY_SHAPE, PIXELS_PER_CELL } from './cellShader';
+import { DONE_FLAG, FLAGS_BY_SHAPE, PIXELS_PER_CELL, TileCells } from './cellShader';
 import type { ThreadColors } from './palette';
 import { Level, ShapeBatch } from './ShapeBatch';
 import { addStitch, translateGeometry } from './stitchShapes';
@@ -45,20 +41,22 @@ export interface TileSource {
 /** Only the JavaScript thread uses these objects. A scene that draws them holds its own native references. */
 export interface Tile {
   area: CellArea;
-  /** The input of the cell shader. Null if the tile has no cross or half stitch. */
-  cells: SkShader | null;
+  /** Null if the tile has no cross or half stitch. */
+  cells: TileCells | null;
   /** Symbols and part stitches, drawn below the grid. */
   lower: SkPicture | null;
   /** Lines, knots and beads, drawn above the grid. */
   upper: SkPicture | null;
 }
 
+/** Shared, because Skia reports each recorder to the garbage collector as 1 MB of external memory. */
+let recorder: SkPictureRecorder | null = null;
+
+/** `draw` must not call `recordPicture`. */
 export function recordPicture(bounds: SkRect, draw: (canvas: SkCanvas) => void): SkPicture {
-  const recorder = Skia.PictureRecorder();
+  recorder ??= Skia.PictureRecorder();
   draw(recorder.beginRecording(bounds));
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
+  return recorder.finishRecordingAsPicture();
 }
 
 /** A stitch that spans several tiles is drawn in each, clipped to it. */
@@ -73,13 +71,6 @@ function recordBatch(batch: ShapeBatch, area: CellArea, { table }: IndexedStitch
     canvas.clipRect(bounds, ClipOp.Intersect, false);
     batch.draw(canvas);
   });
-}
-
-function createCellsShader(pixels: Uint32Array): SkShader {
-  const image = createImage(pixels, TILE_SIZE * PIXELS_PER_CELL, TILE_SIZE);
-  const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);
-  image.dispose();
-  return shader;
 }
 
 /**
@@ -165,7 +156,7 @@ export function buildTile(source: TileSource, column: number, row: number, hasSy
   }
   return {
     area,
-    cells: pixels && createCellsShader(pixels),
+    cells: pixels && new TileCells(pixels),
     lower: recordBatch(lowerBatch, area, stitches),
     upper: recordBatch(upperBatch, area, stitches),
   };

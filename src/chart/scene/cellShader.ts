@@ -1,7 +1,17 @@
-import { Skia, type SkRuntimeEffect } from '@shopify/react-native-skia';
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkRuntimeEffect,
+  type SkShader,
+} from '@shopify/react-native-skia';
 
 import { StitchShape } from '@/domain/pattern';
 import { GRID_GEOMETRIES } from '@/domain/progress';
+
+import { createImage } from '../pixels';
+import { TILE_SIZE } from './tiles';
 
 /** A cell image holds three pixels per cell: the fill color, the thread color and the flags. */
 export const PIXELS_PER_CELL = 3;
@@ -66,8 +76,44 @@ half4 main(float2 position) {
 let effect: SkRuntimeEffect | null = null;
 
 /** Compiles the shader on first use. */
-export function getCellShader(): SkRuntimeEffect {
+function getCellEffect(): SkRuntimeEffect {
   effect ??= Skia.RuntimeEffect.Make(CELL_SHADER_SOURCE);
   if (!effect) throw new Error('Could not compile CELL_SHADER_SOURCE');
   return effect;
+}
+
+/** The crosses and half stitches of one tile. */
+export class TileCells {
+  private readonly imageShader: SkShader;
+  /** Cached, because Skia reports each shader to the garbage collector as 1 MB of external memory. */
+  private cached: { pixelSize: number; shader: SkShader } | null = null;
+
+  /** `pixels` is the tile's cell image. */
+  constructor(pixels: Uint32Array) {
+    const image = createImage(pixels, TILE_SIZE * PIXELS_PER_CELL, TILE_SIZE);
+    this.imageShader = image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      FilterMode.Nearest,
+      MipmapMode.None,
+    );
+    image.dispose();
+  }
+
+  /** `pixelSize` is the size of a device pixel, in cells. The result is valid until the next call. */
+  getShader(pixelSize: number): SkShader {
+    if (this.cached?.pixelSize !== pixelSize) {
+      this.cached?.shader.dispose();
+      this.cached = {
+        pixelSize,
+        shader: getCellEffect().makeShaderWithChildren([pixelSize], [this.imageShader]),
+      };
+    }
+    return this.cached.shader;
+  }
+
+  dispose(): void {
+    this.cached?.shader.dispose();
+    this.imageShader.dispose();
+  }
 }

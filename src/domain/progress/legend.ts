@@ -1,5 +1,11 @@
 import type { PatternThread } from '../pattern';
-import { normalizeSearchText } from '../text';
+import {
+  createIdentitySortKey,
+  createIndexEntry,
+  searchEntries,
+  sortEntries,
+  type IndexEntry,
+} from '../supplies';
 
 export type LegendView = 'most-left' | 'by-number' | 'not-owned';
 
@@ -19,16 +25,19 @@ export function getShortThreadLabel(thread: PatternThread): string {
   return thread.code || getThreadLabel(thread);
 }
 
-/** Returns a key whose string order is the order of brand, then of code with its numbers compared by value. */
-function getNumberSortKey({ brand, code }: PatternThread): string {
-  return `${brand} ${code.replace(/\d+/g, (digits) => digits.padStart(8, '0'))}`.toLowerCase();
+/** Adapts `entry` to the sort and search of the supplies, so that both lists behave alike. */
+function toIndexEntry(entry: LegendEntry): IndexEntry & { entry: LegendEntry } {
+  const { thread, threadIndex } = entry;
+  const identities = [thread, ...thread.blendParts].flatMap(({ brand, code }) => [brand, code]);
+  const sortKey = createIdentitySortKey(thread);
+  return {
+    ...createIndexEntry(String(threadIndex), thread.code, sortKey, [...identities, thread.name]),
+    entry,
+  };
 }
 
 export function sortByNumber(entries: readonly LegendEntry[]): LegendEntry[] {
-  return entries
-    .map((entry) => ({ entry, key: getNumberSortKey(entry.thread) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ entry }) => entry);
+  return sortEntries(entries.map(toIndexEntry)).map(({ entry }) => entry);
 }
 
 /** Lists the indices of `threads` from the most undone stitches to the fewest. */
@@ -42,13 +51,8 @@ export function listThreadsByMostLeft(
   return [...threads.keys()].sort((first, second) => leftCounts[second] - leftCounts[first]);
 }
 
-/** Returns the entries whose brand, code, name or blend parts contain every word of `query`. */
+/** Returns the entries whose brand, code, name or blend parts contain every word of `query`, exact codes first. */
 export function searchLegend(entries: readonly LegendEntry[], query: string): readonly LegendEntry[] {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean);
-  if (words.length === 0) return entries;
-  return entries.filter(({ thread }) => {
-    const identities = [thread, ...thread.blendParts].map(({ brand, code }) => `${brand} ${code}`);
-    const text = normalizeSearchText(`${identities.join(' ')} ${thread.name}`);
-    return words.every((word) => text.includes(word));
-  });
+  if (query === '') return entries;
+  return searchEntries(entries.map(toIndexEntry), query).map(({ entry }) => entry);
 }

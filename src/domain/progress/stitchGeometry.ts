@@ -80,13 +80,19 @@ function createPetite(cornerX: number, cornerY: number): StitchGeometry {
   return createCross(cornerX / 2, cornerY / 2, cornerX / 2 + 0.5, cornerY / 2 + 0.5);
 }
 
+/** Its outline is a band along the diagonal of its quadrant, which tells it from the square of a petite stitch. */
 function createQuarter(cornerX: number, cornerY: number): StitchGeometry {
-  const insetTowardCenter = (value: number, inset: number): number => Math.abs(value - inset);
-  const legs = [LEG_INSET, 0.44].flatMap((inset) => [
-    insetTowardCenter(cornerX, inset),
-    insetTowardCenter(cornerY, inset),
-  ]);
-  return { ...createPetite(cornerX, cornerY), legs, legWidth: CROSS_LEG_WIDTH };
+  const mirrorToCorner = (coordinate: number, offset: number): number =>
+    Math.abs((offset % 2 === 0 ? cornerX : cornerY) - coordinate);
+  const [centerX, centerY] = [0.25, 0.25].map(mirrorToCorner);
+  return {
+    legs: [LEG_INSET, LEG_INSET, 0.44, 0.44].map(mirrorToCorner),
+    legWidth: CROSS_LEG_WIDTH,
+    outline: [0, 0, 0.25, 0, 0.5, 0.25, 0.5, 0.5, 0.25, 0.5, 0, 0.25].map(mirrorToCorner),
+    centerX,
+    centerY,
+    symbolScale: 0.42,
+  };
 }
 
 /** In the order of `StitchShape`: top left, top right, bottom left, bottom right. */

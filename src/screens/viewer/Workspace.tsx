@@ -70,7 +70,8 @@ export function Workspace({ session, fonts }: WorkspaceProps): ReactElement {
   const hasOverlay = panel === 'preview' || panel === 'celebration';
   return (
     <View style={styles.screen}>
-      <View aria-hidden={hasOverlay} style={styles.fill}>
+      {/* Flattening this view would remount the chart's native view whenever `aria-hidden` changes. */}
+      <View aria-hidden={hasOverlay} collapsable={false} style={styles.fill}>
         <ViewerHeader projectId={session.projectId} onInfoPress={() => setPanel('info')} />
         {isReadOnly && (
           <Banner

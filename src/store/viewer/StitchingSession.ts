@@ -126,9 +126,10 @@ export class StitchingSession {
     const change = changeMask();
     if (change) {
       const stitchesAdded = change.stitchIndices.length * (change.isDone ? 1 : -1);
+      // Microtasks run in order, so the redrawn tile reaches the UI thread before the saves and React's render.
+      this.listeners.forEach((listener) => listener(change));
       void masks.saveStitches(this.projectId, change.stitchIndices);
       dispatch(recordStitches(this.projectId, this.progress.doneCount, stitchesAdded));
-      this.listeners.forEach((listener) => listener(change));
     }
     this.publishViewerState();
   }

@@ -112,7 +112,6 @@ function InfoContent({
           { value: formatCount(leftCount), label: 'to go' },
         ]}
       />
-      <View>{children}</View>
       <DetailSection
         title="Chart"
         details={{
@@ -127,6 +126,7 @@ function InfoContent({
           Colours: formatCount(chart.threads.length),
         }}
       />
+      <View>{children}</View>
       <DetailSection
         title="Your stitching"
         details={{
