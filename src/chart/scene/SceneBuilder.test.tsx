@@ -44,8 +44,8 @@ function createScene(chart, { colors = LIGHT_THEME.colors, symbolPainter = null 
     markStitch: (stitchIndex) =>
       builder.invalidateStitches(progress.toggleStitches([stitchIndex]).stitchIndices),
     /** `x` and `y` are in cells. */
-    getColor(x, y) {
-      const { lower, upper } = builder.build(createRequest(0, 0), []);
+    getColor(x, y, hasSymbols = true) {
+      const { lower, upper } = builder.build({ ...createRequest(0, 0), hasSymbols }, []);
       const surface = Skia.Surface.Make(1, 1);
       const canvas = surface.getCanvas();
       canvas.clear(Skia.Color(colors.chartBackground));
@@ -131,6 +131,17 @@ test('marking a backstitch redraws it in every tile that it crosses', () => {
   scene.markStitch(0);
 
   expect(getEdgeColors()).toEqual([RED, RED]);
+});
+
+test('in the overview a backstitch becomes thicker when it is done', () => {
+  const stitches = [{ shape: StitchShape.Line, thread: 'b', points: [0, 0.5, 2, 0.5] }];
+  const scene = createScene(buildChart(['..'], { stitches }));
+  const listCoveredRows = () => [0.5, 0.62].filter((y) => scene.getColor(1, y, false) !== BACKGROUND);
+  expect(listCoveredRows()).toEqual([0.5]);
+
+  scene.markStitch(0);
+
+  expect(listCoveredRows()).toEqual([0.5, 0.62]);
 });
 
 test.each(['■', 'I'])('the symbol %s is centered in its cell', (symbol) => {

@@ -26,8 +26,8 @@ export enum Level {
   DotDetail,
 }
 
-/** `legs` and `dashes` take x1, y1, x2, y2 groups. `dots` takes the centers of discs. */
-type StrokeKind = 'legs' | 'dashes' | 'dots';
+/** `dots` takes the centers of discs, and the others x1, y1, x2, y2 groups. Of those, only `legs` have round caps. */
+type StrokeKind = 'legs' | 'segments' | 'dashes' | 'dots';
 
 interface Group {
   level: Level;
@@ -61,7 +61,7 @@ function drawStrokes(canvas: SkCanvas, { kind, strokeWidth, coordinateLists }: G
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(strokeWidth);
   if (dashEffect) paint.setPathEffect(dashEffect);
-  else paint.setStrokeCap(StrokeCap.Round);
+  if (kind === 'legs' || kind === 'dots') paint.setStrokeCap(StrokeCap.Round);
   canvas.drawPoints(
     kind === 'dots' ? PointMode.Points : PointMode.Lines,
     toPoints(coordinateLists.flat()),

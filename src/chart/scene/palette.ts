@@ -31,6 +31,8 @@ export interface ThreadColors {
   line: string;
   /** The border that separates `line` from the cells below it. */
   halo: string;
+  /** An undone line in the overview, which has no halo. */
+  overviewLine: string;
   /** Results of `toPixel`. The ground lies under a done stitch. The overview has no symbols. */
   pixels: { thread: number; ground: number; fill: number; overviewFill: number };
 }
@@ -83,6 +85,7 @@ export function createPalette(
       ...undone,
       thread: rgb,
       edge: isFaint ? mixColors(rgb, text, 0.62) : mixColors(rgb, inkDark, 0.4),
+      overviewLine: mixColors(undone.line, undone.halo, 0.55),
       sheen: mixColors(rgb, inkLight, 0.55),
       pixels: {
         thread: toPixel(rgb),

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { IconButton, Text } from '@/components/common';
-import { SIZES } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const MAX_HEIGHT = 320;
@@ -29,7 +29,12 @@ export function FloatingCard({
   return (
     <View onLayout={onLayout} style={styles.card}>
       <View style={styles.header}>
-        <Text variant="bodyStrong" accessibilityRole="header" style={styles.title}>
+        <Text
+          variant="bodyStrong"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="close" accessibilityLabel={closeLabel} variant="plain" onPress={onClose} />
@@ -47,6 +52,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     maxWidth: SIZES.dialogMaxWidth,
     maxHeight: MAX_HEIGHT,
     marginTop: MIN_CHART_HEIGHT,
+    overflow: 'hidden',
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,

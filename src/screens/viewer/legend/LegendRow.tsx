@@ -44,7 +44,7 @@ export function LegendRow({
       >
         <ThreadSymbol color={thread.rgb} symbol={thread.symbol} />
         <View style={styles.labels}>
-          <Text variant="name" numberOfLines={2} style={styles.title}>
+          <Text variant="name" numberOfLines={4} style={styles.title}>
             {label}{' '}
             <Text variant="caption" tone="muted">
               {blend ? '' : thread.name}
