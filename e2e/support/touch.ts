@@ -7,7 +7,10 @@ export interface Point {
 
 const MOVE_STEP_COUNT = 12;
 const LONG_PRESS_DURATION_MS = 800;
-/** A finger that rests this long before lifting leaves no velocity for momentum scrolling. */
+/**
+ * A pause this long before the last move leaves no velocity for momentum scrolling.
+ * Gesture Handler's browser build estimates velocity from move events alone, so it misses a pause after the last one.
+ */
 const REST_DURATION_MS = 200;
 
 export async function getCenter(target: Locator | Point): Promise<Point> {
@@ -60,9 +63,9 @@ export class Touchscreen {
       const points = starts.map((start, index) =>
         interpolatePoint(start, ends[index], step / MOVE_STEP_COUNT),
       );
+      if (step === MOVE_STEP_COUNT) await this.page.waitForTimeout(REST_DURATION_MS);
       await this.dispatchTouch('touchMove', points);
     }
-    await this.page.waitForTimeout(REST_DURATION_MS);
     await this.dispatchTouch('touchEnd', []);
   }
 
