@@ -42,7 +42,7 @@ export function SheetPanel({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const tallSnapPoints = useIsCompactHeight() ? FULL_HEIGHT_SNAP_POINTS : TALL_SNAP_POINTS;
   const sheetRef = useRef<BottomSheet>(null);
   const confirmDiscard = useConfirmDiscard();
@@ -116,7 +116,8 @@ export function SheetPanel({
         {isTall ? (
           <>
             <View style={styles.fixedHeader}>{header}</View>
-            <View style={styles.tallContent}>{children}</View>
+            {/* The sheet has no height at its first layout, so an unbounded list would mount every row. */}
+            <View style={[styles.tallContent, { maxHeight: windowHeight }]}>{children}</View>
           </>
         ) : (
           <SheetScrollView>
