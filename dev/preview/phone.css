@@ -19,3 +19,12 @@ html {
   overscroll-behavior: none;
   touch-action: pan-x pan-y;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The browser's stack navigator removes it,
+ * and a list whose rows then measure 0 mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
