@@ -5,13 +5,6 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export interface Insets {
-  top: number;
-  right: number;
-  bottom: number;
-  left: number;
-}
-
 /** Screen sizes and safe area insets, in points. */
 export const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },

@@ -4,4 +4,5 @@ export type { Progress } from './context';
 export type { ExportResult, FileRestoreResult } from './exportFile';
 export { MAX_ARCHIVE_BYTES as MAX_EXPORT_BYTES } from './formats/archive';
 export type { PauseCause } from './sync/SubscriptionGate';
-export type { FailureCause, SyncOutcome } from './sync/syncOutcome';
+export type { FailureCause } from './sync/syncOutcome';
+export { getRetryDelay } from './sync/SyncScheduler';

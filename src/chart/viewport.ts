@@ -3,8 +3,8 @@ import type { Viewport } from '@/domain/records';
 
 // A worklet captures the functions that it calls when it is defined, so each is declared before its callers.
 
-export const MIN_ZOOM = 0.25;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.25;
+const MAX_ZOOM = 8;
 /** The size of a cell at zoom 1, in points. */
 export const BASE_CELL_SIZE = 16;
 /** Symbols are drawn from this zoom up. */

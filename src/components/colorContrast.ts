@@ -1,8 +1,9 @@
 import { LIGHT_THEME } from '@/constants/theme';
+import { parseChannels } from '@/domain/color';
 
 function getRelativeLuminance(hexColor: string): number {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+  const [red, green, blue] = parseChannels(hexColor).map((level) => {
+    const channel = level / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;

@@ -1,7 +1,5 @@
 import type { ChartWithProgress } from '@/domain/pattern';
-
-export const PATTERN_FORMATS = ['oxs', 'cstx', 'xsd'] as const;
-export type PatternFormat = (typeof PATTERN_FORMATS)[number];
+import type { PatternFormat } from '@/domain/records';
 
 export const OMISSION_REASONS = ['invalid-coordinate', 'unknown-type', 'unknown-thread'] as const;
 export type OmissionReason = (typeof OMISSION_REASONS)[number];

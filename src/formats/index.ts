@@ -1,4 +1,5 @@
-export type { ImportedPattern, Omission, OmissionReason, PatternFormat } from './importedPattern';
+export { concatenateBytes } from './concatenateBytes';
+export type { ImportedPattern, Omission, OmissionReason } from './importedPattern';
 export { listOxsLosses, type OxsLoss } from './oxs/listOxsLosses';
 export { writeOxs, type WriteOxsOptions } from './oxs/writeOxs';
 export { PatternFileError, type PatternFileErrorCode } from './patternFileError';

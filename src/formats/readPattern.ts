@@ -1,12 +1,8 @@
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { scaleProgress, type Steps } from '@/domain/pattern';
+import { PATTERN_FORMATS, type PatternFormat } from '@/domain/records';
 
-import {
-  PATTERN_FORMATS,
-  type ImportedPattern,
-  type PatternContent,
-  type PatternFormat,
-} from './importedPattern';
+import type { ImportedPattern, PatternContent } from './importedPattern';
 import { readOxs } from './oxs/readOxs';
 import { PatternFileError, type PatternFileErrorCode } from './patternFileError';
 import { runInSlices, type TaskOptions } from './runInSlices';

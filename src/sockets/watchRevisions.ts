@@ -1,5 +1,5 @@
 import type { EventsApi } from '@/api';
-import { getRetryDelay } from '@/backup/sync/SyncScheduler';
+import { getRetryDelay } from '@/backup';
 
 /**
  * Keeps a socket open, and calls `onRevision` whenever the backup may have a new revision. That includes each

@@ -1,7 +1,7 @@
 import { Gunzip, Gzip } from 'fflate';
 
 import { processInBatches, type Steps } from '@/domain/pattern';
-import { concatenateBytes } from '@/formats/concatenateBytes';
+import { concatenateBytes } from '@/formats';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 

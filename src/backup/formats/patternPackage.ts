@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { scaleProgress, type Steps } from '@/domain/pattern';
 import type { Pattern } from '@/domain/records';
-import { concatenateBytes } from '@/formats/concatenateBytes';
+import { concatenateBytes } from '@/formats';
 import type { PatternFiles } from '@/storage';
 
 import { ArchiveReader, ArchiveWriter } from './archive';

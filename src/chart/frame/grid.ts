@@ -31,7 +31,7 @@ function getAxis(origin: number, cellSize: number, cellCount: number, viewLength
   return { origin, cellSize, cellCount, firstLine, lastLine };
 }
 
-export function getAxes(viewport: Viewport, viewSize: Size, chartSize: Size): { columns: Axis; rows: Axis } {
+function getAxes(viewport: Viewport, viewSize: Size, chartSize: Size): { columns: Axis; rows: Axis } {
   'worklet';
   const origin = toViewPoint(viewport, viewSize, { x: 0, y: 0 });
   const cellSize = getCellSize(viewport);

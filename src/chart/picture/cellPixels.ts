@@ -1,6 +1,5 @@
+import type { Channels } from '@/domain/color';
 import { processInBatches, StitchShape, type DoneMask, type Steps, type StitchTable } from '@/domain/pattern';
-
-import type { Channels } from './pictureColors';
 
 /** A rectangle of whole cells. */
 export interface CellBounds {

@@ -13,6 +13,7 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
+import type { Channels } from '@/domain/color';
 import {
   isStitchDone,
   processInBatches,
@@ -21,11 +22,10 @@ import {
   type Steps,
   type StitchTable,
 } from '@/domain/pattern';
-import { getFreeGeometry, GRID_GEOMETRIES, type StitchGeometry } from '@/domain/progress/stitchGeometry';
+import { getFreeGeometry, GRID_GEOMETRIES, type StitchGeometry } from '@/domain/progress';
 
 import { createImage } from '../pixels';
 import { fillCellPixels, type CellBounds } from './cellPixels';
-import type { Channels } from './pictureColors';
 
 /** Below this many pixels a cell is a square of color: a cross would be illegible. */
 const MIN_CROSS_CELL_SIZE = 3;

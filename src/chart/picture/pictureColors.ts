@@ -1,8 +1,6 @@
 import { LIGHT_THEME } from '@/constants/theme';
+import { parseChannels, type Channels } from '@/domain/color';
 import type { Chart } from '@/domain/pattern';
-
-/** Red, green and blue, each from 0 to 255. */
-export type Channels = readonly number[];
 
 export interface PictureColors {
   /** As `#RRGGBB`. */
@@ -17,10 +15,6 @@ const INITIAL_OPACITY = 0.7;
 const FINAL_OPACITY = 0.3;
 const FULL_FADE_FRACTION = 0.3;
 
-function parseRgb(rgb: string): Channels {
-  return [1, 3, 5].map((offset) => parseInt(rgb.slice(offset, offset + 2), 16));
-}
-
 /** A project without progress shows its finished design. The fade then deepens as done stitches accumulate. */
 function getUnstitchedOpacity(doneFraction: number): number {
   if (doneFraction === 0) return 1;
@@ -29,12 +23,12 @@ function getUnstitchedOpacity(doneFraction: number): number {
 
 export function getPictureColors(chart: Chart, doneFraction: number): PictureColors {
   // White is the default of design programs rather than a choice, and it would hide white stitches.
-  const isWhiteCloth = parseRgb(chart.clothRgb).every((channel) => channel === 255);
+  const isWhiteCloth = parseChannels(chart.clothRgb).every((channel) => channel === 255);
   const fabricRgb = isWhiteCloth ? LIGHT_THEME.colors.fabric : chart.clothRgb;
-  const fabric = parseRgb(fabricRgb);
+  const fabric = parseChannels(fabricRgb);
   const opacity = getUnstitchedOpacity(doneFraction);
   const threads = chart.threads.flatMap((thread) => {
-    const color = parseRgb(thread.rgb);
+    const color = parseChannels(thread.rgb);
     return [
       color.map((channel, index) => Math.round(channel * opacity + fabric[index] * (1 - opacity))),
       color,

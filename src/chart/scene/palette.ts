@@ -1,5 +1,6 @@
 import { getContrastingInk, getContrastRatio } from '@/components/colorContrast';
 import type { ThemeColors } from '@/constants/theme';
+import { mixColors } from '@/domain/color';
 import type { PatternThread } from '@/domain/pattern';
 import type { Settings } from '@/domain/settings';
 
@@ -35,14 +36,6 @@ export interface ThreadColors {
   overviewLine: string;
   /** Results of `toPixel`. The ground lies under a done stitch. The overview has no symbols. */
   pixels: { thread: number; ground: number; fill: number; overviewFill: number };
-}
-
-function mixColors(first: string, second: string, secondWeight: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const [from, to] = [first, second].map((color) => parseInt(color.slice(offset, offset + 2), 16));
-    return Math.round(from + (to - from) * secondWeight);
-  });
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
 type UndoneColors = Pick<ThreadColors, 'fill' | 'ink' | 'line' | 'halo'> & { overviewFill: string };

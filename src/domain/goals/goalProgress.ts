@@ -21,7 +21,7 @@ export function getAmount(total: DayTotal, type: Goal['type']): number {
 }
 
 /** Returns the latest goal set on or before `date`, so a change leaves past days as they were. */
-export function findGoal(goals: readonly Goal[], date: LocalDate): Goal | null {
+function findGoal(goals: readonly Goal[], date: LocalDate): Goal | null {
   let latest: Goal | null = null;
   for (const goal of goals) {
     if (goal.activeFrom <= date && (!latest || goal.activeFrom > latest.activeFrom)) latest = goal;

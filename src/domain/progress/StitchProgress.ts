@@ -1,8 +1,8 @@
+import { MAX_UNDO_COUNT } from '@/constants/limits';
+
 import { isStitchDone, setStitchDone, type Chart, type DoneMask, type StitchTable } from '../pattern';
 import { FreeStitchIndex } from './FreeStitchIndex';
 import type { IndexedStitches } from './stitchQuery';
-
-export const UNDO_LIMIT = 50;
 
 /** Stitches that went from one state to the other. */
 export interface StitchChange {
@@ -73,7 +73,7 @@ export class StitchProgress implements IndexedStitches {
   /** Adds a change that is already applied as one undo step. */
   pushUndoStep(change: StitchChange): void {
     this.undoStack.push(change);
-    if (this.undoStack.length > UNDO_LIMIT) this.undoStack.shift();
+    if (this.undoStack.length > MAX_UNDO_COUNT) this.undoStack.shift();
     this.redoStack = [];
   }
 

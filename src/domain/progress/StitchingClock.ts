@@ -1,6 +1,6 @@
 import { parseLocalDate, shiftLocalDate, toLocalDate, type LocalDate } from '../goals';
 
-export const IDLE_CUTOFF_MS = 120_000;
+const IDLE_CUTOFF_MS = 120_000;
 
 export interface StitchingTime {
   date: LocalDate;

@@ -3,7 +3,7 @@ import { findBead, isBeadInStock, type Inventory } from './ownership';
 import { convertToSkeins, type Requirement } from './requirements';
 import { describeIdentity, formatSkeins } from './supplyText';
 
-export const SHORTAGE_KINDS = ['missing', 'low', 'beads'] as const;
+const SHORTAGE_KINDS = ['missing', 'low', 'beads'] as const;
 export type ShortageKind = (typeof SHORTAGE_KINDS)[number];
 
 export const SHORTAGE_TITLES: Record<ShortageKind, string> = {

@@ -1,2 +1,2 @@
 export * from './assignSymbols';
-export { getSymbolFont, SYMBOLS, type SymbolFont } from './symbolSet';
+export { getSymbolFont } from './symbolSet';

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { StorageError } from '@/storage';
-import type { StorageErrorCode } from '@/storage/StorageError';
+import { StorageError, type StorageErrorCode } from '@/storage';
 import { repairProject } from '@/store/backup';
 import { useAppDispatch } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';

@@ -53,8 +53,3 @@ export const selectBackupStatus = createSelector(
       ? { ...describeBackup(backup, isPremium, isOnline), lastSyncedAt: backup.lastSyncedAt }
       : { kind: 'guest', lastSyncedAt: null },
 );
-
-/** Whether the device may hold work that the backup lacks. */
-export function selectHasPendingChanges(state: RootState): boolean {
-  return state.backup.hasPendingChanges;
-}
