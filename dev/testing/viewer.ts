@@ -51,7 +51,7 @@ export function getViewport(): Viewport {
   return handle.getViewport();
 }
 
-function locate([x, y]: Position): ViewPoint {
+function getViewPoint([x, y]: Position): ViewPoint {
   return toViewPoint(getViewport(), VIEW_SIZE, { x, y });
 }
 
@@ -70,7 +70,7 @@ export async function tapView(point: ViewPoint): Promise<void> {
 }
 
 export function tapChart(position: Position): Promise<void> {
-  return tapView(locate(position));
+  return tapView(getViewPoint(position));
 }
 
 /** Taps the center of a cell, which must be in view. `x` and `y` count from 0. */
@@ -79,7 +79,7 @@ export function tapCell(x: number, y: number): Promise<void> {
 }
 
 export async function longPressChart(position: Position): Promise<void> {
-  const point = locate(position);
+  const point = getViewPoint(position);
   await actOnChart(() =>
     fireGestureHandler(getByGestureTestId('chart-long-press'), [{ state: State.ACTIVE, ...point }]),
   );
@@ -91,7 +91,7 @@ export async function dragOverChart(
   to: Position,
   endState: State = State.END,
 ): Promise<void> {
-  const [start, end] = [locate(from), locate(to)];
+  const [start, end] = [getViewPoint(from), getViewPoint(to)];
   await actOnChart(() => {
     touchDown([start]);
     fireGestureHandler(getByGestureTestId('chart-drag'), [
@@ -117,7 +117,7 @@ export async function panChart(dx: number, dy: number, velocityX = 0): Promise<v
 }
 
 export async function pinchChart(focus: Position, scale: number): Promise<void> {
-  const point = locate(focus);
+  const point = getViewPoint(focus);
   await actOnChart(() => {
     touchDown([point, point]);
     fireGestureHandler(getByGestureTestId('chart-pinch'), [
@@ -133,7 +133,7 @@ export function getChartColor(position: Position): string {
   const surface = Skia.Surface.Make(VIEW_SIZE.width, VIEW_SIZE.height);
   if (!surface) throw new Error('Could not create a surface of VIEW_SIZE');
   surface.getCanvas().drawPicture(frame.get());
-  const color = readPixel(surface, locate(position));
+  const color = readPixel(surface, getViewPoint(position));
   surface.dispose();
   return color;
 }

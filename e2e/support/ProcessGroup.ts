@@ -61,7 +61,7 @@ export class ProcessGroup {
     const deadline = Date.now() + START_TIMEOUT_MS;
     while (!(await fetch(healthUrl).catch(() => null))?.ok) {
       if (child.exitCode !== null || Date.now() > deadline)
-        throw createError(`did not answer at ${healthUrl}`);
+        throw createError(`did not respond at ${healthUrl}`);
       await sleep(POLL_INTERVAL_MS);
     }
   }

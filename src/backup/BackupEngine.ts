@@ -130,11 +130,11 @@ export class BackupEngine {
     const restoring = this.runExclusively(async () => {
       const { signal } = this.controller;
       // It is fetched first, because the upload of the sync can remove the oldest kept revision.
-      const kept = await fetchRevision(this.context, revision, signal);
+      const snapshot = await fetchRevision(this.context, revision, signal);
       await this.sync(signal);
       const onProgress = (progress: Progress): void =>
         this.host.reportState({ activity: 'restoring', progress });
-      await revertToRevision(this.context, kept, { signal, onProgress });
+      await revertToRevision(this.context, snapshot, { signal, onProgress });
     });
     const syncing = this.retrySync();
     await restoring.catch(rethrowTyped);

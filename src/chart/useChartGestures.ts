@@ -78,7 +78,7 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
       handlers;
 
     // A finger can leave the view during a drag, and must not mark the cells that are out of sight.
-    const locate = (point: ViewPoint): ChartPoint => {
+    const getChartPoint = (point: ViewPoint): ChartPoint => {
       'worklet';
       const x = Math.max(LEFT_RULER_WIDTH, Math.min(viewSize.width, point.x));
       const y = Math.max(TOP_RULER_HEIGHT, Math.min(viewSize.height, point.y));
@@ -164,28 +164,28 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
       .enabled(dragAction !== 'pan')
       .maxPointers(1)
       .minDistance(DRAG_THRESHOLD)
-      .onBegin((event) => dragStart.set(isOnChart(event) ? locate(event) : null))
+      .onBegin((event) => dragStart.set(isOnChart(event) ? getChartPoint(event) : null))
       .onStart((event) => {
         const start = dragStart.get();
         if (!start || dragAction !== 'stroke' || isMultiTouch.get()) return;
         scheduleOnRN(onStrokeStart, start);
-        scheduleOnRN(onStrokeMove, locate(event));
+        scheduleOnRN(onStrokeMove, getChartPoint(event));
       })
       .onUpdate((event) => {
         const start = dragStart.get();
         if (!start || isMultiTouch.get()) return;
-        if (dragAction === 'stroke') scheduleOnRN(onStrokeMove, locate(event));
-        else draggedArea.set(getAreaBetween(start, locate(event)));
+        if (dragAction === 'stroke') scheduleOnRN(onStrokeMove, getChartPoint(event));
+        else draggedArea.set(getAreaBetween(start, getChartPoint(event)));
       })
       .onEnd((event, isSuccessful) => {
         const start = dragStart.get();
         const isCancelled = !start || !isSuccessful || isMultiTouch.get();
         draggedArea.set(null);
         if (dragAction === 'select') {
-          if (!isCancelled) scheduleOnRN(onAreaSelect, getAreaBetween(start, locate(event)));
+          if (!isCancelled) scheduleOnRN(onAreaSelect, getAreaBetween(start, getChartPoint(event)));
           return;
         }
-        if (!isCancelled) scheduleOnRN(onStrokeMove, locate(event));
+        if (!isCancelled) scheduleOnRN(onStrokeMove, getChartPoint(event));
         scheduleOnRN(onStrokeEnd, isCancelled);
       });
 
@@ -197,7 +197,7 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
         if (!isSuccessful || isMultiTouch.get() || hasStoppedMomentum.get()) return;
         const minimapTarget = getMinimapTarget(viewport.get(), viewSize, chartSize, event);
         if (minimapTarget) jumpTo({ ...minimapTarget, zoom: viewport.get().zoom });
-        else if (isOnChart(event)) scheduleOnRN(onTap, locate(event));
+        else if (isOnChart(event)) scheduleOnRN(onTap, getChartPoint(event));
       });
 
     const longPress = Gesture.LongPress()
@@ -206,7 +206,7 @@ export function useChartGestures(options: GestureOptions): ChartGestures {
       .minDuration(LONG_PRESS_DURATION_MS)
       .maxDistance(DRAG_THRESHOLD)
       .onStart((event) => {
-        if (!isMultiTouch.get() && isOnChart(event)) scheduleOnRN(onLongPress, locate(event));
+        if (!isMultiTouch.get() && isOnChart(event)) scheduleOnRN(onLongPress, getChartPoint(event));
       });
 
     return { gesture: Gesture.Simultaneous(pinch, pan, drag, tap, longPress), jumpTo };

@@ -65,11 +65,11 @@ function* encodeMasks(masks: ReadonlyMap<string, DoneMask>): Steps<Record<string
   return texts;
 }
 
-/** Keeps the projects that `isKept` accepts, and only the patterns and masks that they use. */
-export function filterProjects(snapshot: Snapshot, isKept: (project: Project) => boolean): Snapshot {
+/** Keeps the projects that `isIncluded` accepts, and only the patterns and masks that they use. */
+export function filterProjects(snapshot: Snapshot, isIncluded: (project: Project) => boolean): Snapshot {
   const records: Records = { ...snapshot.records, projects: {}, patterns: {} };
   const masks: Snapshot['masks'] = {};
-  for (const project of Object.values(snapshot.records.projects).filter(isKept)) {
+  for (const project of Object.values(snapshot.records.projects).filter(isIncluded)) {
     records.projects[project.id] = project;
     records.patterns[project.patternId] = snapshot.records.patterns[project.patternId];
     masks[project.id] = snapshot.masks[project.id];

@@ -23,8 +23,8 @@ async function writeMask({ storage }: BackupContext, snapshot: Snapshot, project
   let mask = await runInSlices(decodeMask(snapshot.masks[project.id], project.totalCount), {});
   // The mask of a damaged record can hold marks that were never backed up.
   const isRecordDamaged = storage.records.listDamaged().some(({ id }) => id === project.id);
-  const survivingMask = isRecordDamaged ? await findMask(storage, project) : null;
-  if (survivingMask) mask = mergeMasks(null, survivingMask, mask);
+  const existingMask = isRecordDamaged ? await findMask(storage, project) : null;
+  if (existingMask) mask = mergeMasks(null, existingMask, mask);
   await storage.masks.create(project, mask);
   return applyDoneCount(project, countDoneStitches(mask), project.lastStitchedAt ?? project.updatedAt);
 }

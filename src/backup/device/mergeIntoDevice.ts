@@ -23,10 +23,10 @@ async function loadMaskVersions(
   baseText: string | undefined,
   remoteText: string | undefined,
 ): Promise<MaskVersions | null> {
-  const decode = async (text: string | undefined): Promise<DoneMask | null> =>
+  const decodeOptionalMask = async (text: string | undefined): Promise<DoneMask | null> =>
     text ? runInSlices(decodeMask(text, project.totalCount), {}) : null;
-  const base = await decode(baseText);
-  const remote = remoteText === baseText ? base : await decode(remoteText);
+  const base = await decodeOptionalMask(baseText);
+  const remote = remoteText === baseText ? base : await decodeOptionalMask(remoteText);
 
   let local = await findMask(storage, project);
   const replacement = base ?? remote;

@@ -76,13 +76,13 @@ export async function pullRevision(
     ? await runInSlices(parseSnapshot(latest.snapshot), { signal })
     : createEmptySnapshot();
   const { file, snapshot: base } = await findAncestor(context, remote);
-  const overrulesDeletion = Object.values(local.getRecords().projects).some(
+  const hasDeletionConflict = Object.values(local.getRecords().projects).some(
     (project) =>
       base.masks[project.id] && !remote.masks[project.id] && isProjectChanged(context, base, project),
   );
 
   // A project that survives its deletion must also get the marks that other devices made before the deletion.
-  if (file && overrulesDeletion) {
+  if (file && hasDeletionConflict) {
     const revisions = (await api.backup.listRevisions()).map(({ revision }) => revision).reverse();
     for (const revision of revisions.filter((number) => number > file.revision && number < latest.revision)) {
       await mergeRevision(context, revision, await fetchRevision(context, revision, signal));

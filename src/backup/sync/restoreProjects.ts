@@ -14,7 +14,7 @@ export interface RestoreOptions {
   signal: AbortSignal;
   onProgress(progress: Progress): void;
   /** Projects that the device has, and whose pattern files are checked and downloaded again if damaged. */
-  suspectProjectIds?: ReadonlySet<string>;
+  unverifiedProjectIds?: ReadonlySet<string>;
 }
 
 /** Why a project was not restored: its backed-up files are missing or damaged, or do not fit on the device. */
@@ -45,11 +45,11 @@ async function restoreProject(
 export async function restoreProjects(
   context: BackupContext,
   snapshot: Snapshot,
-  { signal, onProgress, suspectProjectIds }: RestoreOptions,
+  { signal, onProgress, unverifiedProjectIds }: RestoreOptions,
 ): Promise<RestoreProblem | null> {
   const allProjects = Object.values(snapshot.records.projects);
-  const suspectProjects = allProjects.filter(({ id }) => suspectProjectIds?.has(id));
-  const projects = new Set([...suspectProjects, ...listMissingProjects(context, snapshot)]);
+  const unverifiedProjects = allProjects.filter(({ id }) => unverifiedProjectIds?.has(id));
+  const projects = new Set([...unverifiedProjects, ...listMissingProjects(context, snapshot)]);
 
   let completedCount = 0;
   let problem: RestoreProblem | null = null;

@@ -10,27 +10,27 @@ import { prepareMerge } from '../device/mergeIntoDevice';
 import type { Snapshot } from '../formats/snapshot';
 
 /**
- * Returns the records of `kept`, an earlier revision, to how they were, as local edits. Call it right after a sync.
+ * Returns the records of the revision `earlier` to how they were, as local edits. Call it right after a sync.
  * It is a merge against the base, so it replaces only values that the latest revision holds: changes that are not
- * backed up survive it. So do the logs, and the records added since `kept`.
+ * backed up survive it. So do the logs, and the records added since `earlier`.
  */
 export async function revertToRevision(
   context: BackupContext,
-  kept: Snapshot,
+  earlier: Snapshot,
   options: RestoreOptions,
 ): Promise<void> {
   const { queue, storage } = context;
   const base = await readBase(context);
-  const keptRecords = listRecordChanges(createEmptyRecords(), { ...kept.records, logs: {} });
+  const recordChanges = listRecordChanges(createEmptyRecords(), { ...earlier.records, logs: {} });
   const target = {
     ...base,
-    records: applyRecordChanges(base.records, keptRecords),
-    masks: { ...base.masks, ...kept.masks },
+    records: applyRecordChanges(base.records, recordChanges),
+    masks: { ...base.masks, ...earlier.masks },
   };
 
   const applyMerge = await prepareMerge(context, base, target);
   // This cancels the deletions that are not backed up yet.
-  queue.enqueue(keptRecords.filter((change) => queue.isDeleted(change)));
+  queue.enqueue(recordChanges.filter((change) => queue.isDeleted(change)));
   applyMerge();
   await flushWrites(storage);
   const problem = await restoreProjects(context, target, options);

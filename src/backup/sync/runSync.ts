@@ -26,21 +26,23 @@ export interface SyncOptions {
 export type SyncResult = 'synced' | 'upload-needed' | FileProblem | RestoreProblem;
 
 /** Queues the projects whose files need checking, so that their masks are read. Reads no file itself. */
-async function queueSuspectProjects(
+async function queueUnverifiedProjects(
   { local, queue, services }: BackupContext,
   damagedProjectIds: readonly string[],
 ): Promise<Set<string>> {
   const projects = Object.values(local.getRecords().projects);
   const storedPatternIds = new Set(await services.files.list(PATTERNS_DIRECTORY));
   const storedProjectIds = new Set(await services.files.list(PROJECTS_DIRECTORY));
-  const suspects = projects
+  const unverifiedProjects = projects
     .filter(
       ({ id, patternId }) =>
         damagedProjectIds.includes(id) || !storedProjectIds.has(id) || !storedPatternIds.has(patternId),
     )
     .filter(({ id }) => local.getRecords().projects[id]);
-  queue.enqueue(suspects.map((record): RecordChange => ({ collection: 'projects', id: record.id, record })));
-  return new Set(suspects.map(({ id }) => id));
+  queue.enqueue(
+    unverifiedProjects.map((record): RecordChange => ({ collection: 'projects', id: record.id, record })),
+  );
+  return new Set(unverifiedProjects.map(({ id }) => id));
 }
 
 /** Resolves to false if neither side has changed since the last complete sync, which it tells without reading a file. */
@@ -58,14 +60,14 @@ async function pullChanges(context: BackupContext, signal: AbortSignal): Promise
 async function attemptSync(context: BackupContext, options: SyncOptions): Promise<SyncResult> {
   const { journal, local, queue } = context;
   const { canUpload, fileProblems, onProgress, signal } = options;
-  const suspectProjectIds = await queueSuspectProjects(context, options.damagedProjectIds);
+  const unverifiedProjectIds = await queueUnverifiedProjects(context, options.damagedProjectIds);
   if (!(await pullChanges(context, signal))) return 'synced';
 
   const base = await readBase(context);
   const reportRestore = (progress: Progress): void => onProgress('restoring', progress);
   const restoreProblem = await restoreProjects(context, base, {
     signal,
-    suspectProjectIds,
+    unverifiedProjectIds,
     onProgress: reportRestore,
   });
   onProgress('syncing', null);

@@ -13,7 +13,7 @@ const OVERVIEW_DONE_LINE_WIDTH = 0.3;
 const UNDONE_RING_WIDTH = 0.07;
 const BEAD_SYMBOL_SCALE = 0.6;
 
-export interface StitchLook {
+export interface StitchAppearance {
   shape: StitchShape;
   geometry: StitchGeometry;
   isDone: boolean;
@@ -23,17 +23,18 @@ export interface StitchLook {
 }
 
 export function translateGeometry(geometry: StitchGeometry, x: number, y: number): StitchGeometry {
-  const translate = (coordinate: number, offset: number): number => coordinate + (offset % 2 === 0 ? x : y);
+  const translateCoordinate = (coordinate: number, offset: number): number =>
+    coordinate + (offset % 2 === 0 ? x : y);
   return {
     ...geometry,
-    legs: geometry.legs.map(translate),
-    outline: geometry.outline.map(translate),
+    legs: geometry.legs.map(translateCoordinate),
+    outline: geometry.outline.map(translateCoordinate),
     centerX: geometry.centerX + x,
     centerY: geometry.centerY + y,
   };
 }
 
-function addFilledStitch(batch: ShapeBatch, { geometry, isDone, colors, symbol }: StitchLook): void {
+function addFilledStitch(batch: ShapeBatch, { geometry, isDone, colors, symbol }: StitchAppearance): void {
   const { legs, legWidth, outline, centerX, centerY, symbolScale } = geometry;
   if (!isDone) {
     batch.addPolygon(colors.fill, outline);
@@ -51,7 +52,7 @@ function addFilledStitch(batch: ShapeBatch, { geometry, isDone, colors, symbol }
 }
 
 /** An undone line is thin and dashed. A done line is thick and solid. */
-function addLine(batch: ShapeBatch, { geometry: { legs }, isDone, colors, symbol }: StitchLook): void {
+function addLine(batch: ShapeBatch, { geometry: { legs }, isDone, colors, symbol }: StitchAppearance): void {
   if (symbol === null) {
     // The overview shows thousands of lines, each under a point wide, where caps, edges and dashes cost but do not show.
     if (isDone) batch.addStrokes(Level.Thread, 'segments', colors.edge, OVERVIEW_DONE_LINE_WIDTH, legs);
@@ -66,7 +67,10 @@ function addLine(batch: ShapeBatch, { geometry: { legs }, isDone, colors, symbol
 }
 
 /** An undone knot or bead is a ring. A done one is solid, with a reflection. */
-function addKnotOrBead(batch: ShapeBatch, { shape, geometry, isDone, colors, symbol }: StitchLook): void {
+function addKnotOrBead(
+  batch: ShapeBatch,
+  { shape, geometry, isDone, colors, symbol }: StitchAppearance,
+): void {
   const { legs, legWidth, centerX, centerY } = geometry;
   const center = [centerX, centerY];
   const addBody = (level: Level, color: string, width: number): void =>
@@ -96,8 +100,8 @@ function addKnotOrBead(batch: ShapeBatch, { shape, geometry, isDone, colors, sym
   }
 }
 
-export function addStitch(batch: ShapeBatch, look: StitchLook): void {
-  if (look.shape < StitchShape.Line) addFilledStitch(batch, look);
-  else if (look.shape < StitchShape.Knot) addLine(batch, look);
-  else addKnotOrBead(batch, look);
+export function addStitch(batch: ShapeBatch, appearance: StitchAppearance): void {
+  if (appearance.shape < StitchShape.Line) addFilledStitch(batch, appearance);
+  else if (appearance.shape < StitchShape.Knot) addLine(batch, appearance);
+  else addKnotOrBead(batch, appearance);
 }

@@ -1,12 +1,12 @@
 /** Keeps, in order, each of `items` that still fits within `maxJsonLength` characters of JSON. */
 export function limitJsonLength<Item>(items: readonly Item[], maxJsonLength: number): Item[] {
-  const keptItems: Item[] = [];
+  const selectedItems: Item[] = [];
   let remainingLength = maxJsonLength;
   for (const item of items) {
     const itemLength = JSON.stringify(item).length;
     if (itemLength > remainingLength) continue;
-    keptItems.push(item);
+    selectedItems.push(item);
     remainingLength -= itemLength;
   }
-  return keptItems;
+  return selectedItems;
 }

@@ -33,12 +33,12 @@ function mergeParkingMarkers(versions: Versions<ParkingMarker[]>): ParkingMarker
   const [base, local, remote] = [versions.base ?? [], versions.local, versions.remote].map((markers) =>
     indexByKey(markers, getMarkerKey),
   );
-  const survivors = [...new Map([...remote, ...local])].filter(
+  const remainingEntries = [...new Map([...remote, ...local])].filter(
     ([key]) => !base.has(key) || (local.has(key) && remote.has(key)),
   );
   return mergeValue(
     versions,
-    survivors.map(([, marker]) => marker),
+    remainingEntries.map(([, marker]) => marker),
   );
 }
 

@@ -52,9 +52,9 @@ function mergeReference(input: MergeInput, reference: RecordReference): AnyRecor
   if (!local && !input.isDeletedLocally(reference)) return remote;
 
   // One side lacks the record: the other side added it, or its edit overrules the deletion.
-  const survivor = local ?? remote;
+  const remainingRecord = local ?? remote;
   const isStitched = collection === 'projects' && input.stitchedProjectIds.has(id);
-  return isStitched || isRecordEdited(base, survivor) ? survivor : undefined;
+  return isStitched || isRecordEdited(base, remainingRecord) ? remainingRecord : undefined;
 }
 
 /** Merges three ways. Edits win over deletions, and a project that survives keeps its pattern. */

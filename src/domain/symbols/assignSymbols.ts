@@ -57,7 +57,7 @@ function selectPool(pools: FamilyPool[], color: number): FamilyPool | undefined 
   return bestPool;
 }
 
-function findKeptSymbols(requests: readonly SymbolRequest[]): Set<string> {
+function findPreservedSymbols(requests: readonly SymbolRequest[]): Set<string> {
   const useCounts = new Map<string, number>();
   for (const { preferredSymbol = '' } of requests) {
     useCounts.set(preferredSymbol, (useCounts.get(preferredSymbol) ?? 0) + 1);
@@ -77,14 +77,14 @@ export function assignSymbols(requests: readonly SymbolRequest[]): string[] {
       `requests.length=${requests.length} exceeds the ${SYMBOLS.length} available symbols`,
     );
   }
-  const keptSymbols = findKeptSymbols(requests);
+  const preservedSymbols = findPreservedSymbols(requests);
   const pools = RANKED_FAMILIES.map((family): FamilyPool => ({
-    candidates: family.filter(({ symbol }) => !keptSymbols.has(symbol)),
+    candidates: family.filter(({ symbol }) => !preservedSymbols.has(symbol)),
     colors: [],
   }));
   const colors = requests.map(({ rgb }) => parseInt(rgb.slice(1), 16));
   const symbols = requests.map(({ preferredSymbol = '' }) =>
-    keptSymbols.has(preferredSymbol) ? preferredSymbol : '',
+    preservedSymbols.has(preferredSymbol) ? preferredSymbol : '',
   );
   symbols.forEach((symbol, index) => {
     const familyIndex = FAMILY_INDEX_BY_SYMBOL.get(symbol);
@@ -101,7 +101,7 @@ export function assignSymbols(requests: readonly SymbolRequest[]): string[] {
       pool.colors.push(colors[index]);
       symbols[index] = pool.candidates.splice(0, 1)[0].symbol;
     } else {
-      reserveSymbols ??= Array.from(RESERVE_SYMBOLS).filter((symbol) => !keptSymbols.has(symbol));
+      reserveSymbols ??= Array.from(RESERVE_SYMBOLS).filter((symbol) => !preservedSymbols.has(symbol));
       symbols[index] = reserveSymbols.splice(0, 1)[0];
     }
   }

@@ -34,7 +34,7 @@ export interface OxsPalette {
   entries: OxsPaletteEntry[];
 }
 
-function parseRgb(text: string): string | undefined {
+function normalizeHexColor(text: string): string | undefined {
   const digits = /^#?([\da-f]{6})$/i.exec(text)?.[1];
   return digits && `#${digits.toUpperCase()}`;
 }
@@ -89,7 +89,7 @@ function createEntry(item: PaletteItem, defaultBrand: string): OxsPaletteEntry {
     brand: identity.brand,
     code: identity.code,
     name: item.name.replace(/\r\n|[\t\n\r]/g, ' '),
-    rgb: parseRgb(item.color) ?? DEFAULT_THREAD_RGB,
+    rgb: normalizeHexColor(item.color) ?? DEFAULT_THREAD_RGB,
     strands: toStrandCount(item.strands, DEFAULT_STRANDS),
     backstitchStrands: toStrandCount(item.backstitchStrands, DEFAULT_BACKSTITCH_STRANDS),
     blendParts,
@@ -97,7 +97,7 @@ function createEntry(item: PaletteItem, defaultBrand: string): OxsPaletteEntry {
     preferredSymbol: /^\d/.test(symbol) && !isKept ? undefined : symbol,
   };
   if (isKept) return { index, thread, key: `index ${index}` };
-  if (isAnonymous) return { index, thread, key: `${thread.rgb} ${parseRgb(item.blendColor)}` };
+  if (isAnonymous) return { index, thread, key: `${thread.rgb} ${normalizeHexColor(item.blendColor)}` };
   return { index, thread, key: getMergeKey(thread) };
 }
 
@@ -113,7 +113,7 @@ export function* readPalette(
     for (const item of items.slice(start, end)) {
       if (Number.isNaN(item.index) || seenIndices.has(item.index)) continue;
       seenIndices.add(item.index);
-      if (item.index === CLOTH_INDEX) palette.clothRgb = parseRgb(item.color) ?? DEFAULT_CLOTH_RGB;
+      if (item.index === CLOTH_INDEX) palette.clothRgb = normalizeHexColor(item.color) ?? DEFAULT_CLOTH_RGB;
       else palette.entries.push(createEntry(item, isBeadIndex(item.index) ? '' : paletteBrand));
     }
   };

@@ -1,7 +1,7 @@
 import type { ChartDetails } from '@/domain/pattern';
 
 import { parseAttributes } from '../xml/parseAttributes';
-import { parseDecimal } from '../xml/xmlText';
+import { parseXmlNumber } from '../xml/xmlText';
 
 export interface OxsProperties extends Omit<ChartDetails, 'threads' | 'clothRgb'> {
   /** The declared size, or 0. */
@@ -9,7 +9,7 @@ export interface OxsProperties extends Omit<ChartDetails, 'threads' | 'clothRgb'
   height: number;
 }
 
-const MAX_FABRIC_COUNT = 1000;
+const MAX_DECLARED_FABRIC_COUNT = 1000;
 
 function findText(...values: (string | undefined)[]): string | null {
   return values.map((value) => value?.trim()).find(Boolean) ?? null;
@@ -20,13 +20,13 @@ function findLine(...values: (string | undefined)[]): string | null {
 }
 
 function findSize(...values: (string | undefined)[]): number {
-  return Math.ceil(values.map(parseDecimal).find((size) => size >= 0) ?? 0);
+  return Math.ceil(values.map(parseXmlNumber).find((size) => size >= 0) ?? 0);
 }
 
 /** Reads the `properties` tag, which a chart can lack. */
 export function readProperties(tagText = '<properties/>'): OxsProperties {
   const attributes = parseAttributes(tagText);
-  const fabricCount = parseDecimal(attributes.stitchesperinch);
+  const fabricCount = parseXmlNumber(attributes.stitchesperinch);
   return {
     width: findSize(attributes.chartwidth, attributes.width),
     height: findSize(attributes.chartheight, attributes.height),
@@ -34,6 +34,7 @@ export function readProperties(tagText = '<properties/>'): OxsProperties {
     author: findLine(attributes.author),
     copyright: findLine(attributes.copyright),
     notes: findText(attributes.instructions),
-    fabricCount: fabricCount >= 1 && fabricCount <= MAX_FABRIC_COUNT ? Math.round(fabricCount) : null,
+    fabricCount:
+      fabricCount >= 1 && fabricCount <= MAX_DECLARED_FABRIC_COUNT ? Math.round(fabricCount) : null,
   };
 }

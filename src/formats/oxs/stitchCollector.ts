@@ -8,7 +8,7 @@ import { CLOTH_INDEX, MAX_PALETTE_ENTRY_COUNT } from './paletteCollector';
 import { parseAttributes } from '../xml/parseAttributes';
 import type { TagRun } from '../xml/tagRuns';
 import type { ElementAttributes, XmlScanner } from '../xml/xmlScanner';
-import { parseDecimal } from '../xml/xmlText';
+import { parseXmlNumber } from '../xml/xmlText';
 
 /** The stitches that name one `palindex`. The palette can follow them, so it is resolved afterwards. */
 export interface PaletteUse {
@@ -172,7 +172,7 @@ export class StitchCollector {
     const attributes = parseAttributes(this.scanner.getTagText());
     const points: number[] = [];
     for (let number = 1; number <= 2 || attributes[`x${number}`]; number++) {
-      points.push(parseDecimal(attributes[`x${number}`]), parseDecimal(attributes[`y${number}`]));
+      points.push(parseXmlNumber(attributes[`x${number}`]), parseXmlNumber(attributes[`y${number}`]));
     }
     return points;
   }

@@ -8,7 +8,7 @@ import {
   type NameTable,
 } from './nameTable';
 import type { XmlSource } from './xmlSource';
-import { parseDecimal, unescapeXml } from './xmlText';
+import { parseXmlNumber, unescapeXml } from './xmlText';
 
 const SPACE = 0x20;
 const EXCLAMATION_MARK = 0x21;
@@ -234,7 +234,7 @@ export class XmlScanner implements ElementAttributes {
       else break;
     }
     const isPlain = offset === end && divisor > 1 && end - start <= MAX_EXACT_DIGITS;
-    return isPlain ? digits / divisor : parseDecimal(unescapeXml(this.source.decode(start, end)));
+    return isPlain ? digits / divisor : parseXmlNumber(unescapeXml(this.source.decode(start, end)));
   }
 
   private readEndTag(nameStart: number): void {

@@ -19,7 +19,7 @@ export function escapeXml(text: string): string {
 }
 
 /** Reads a decimal number with a point or a comma. Returns NaN for any other text. */
-export function parseDecimal(text: string | undefined): number {
+export function parseXmlNumber(text: string | undefined): number {
   const trimmed = text?.trim() ?? '';
   if (!/^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i.test(trimmed)) return NaN;
   const value = Number(trimmed.replace(',', '.'));

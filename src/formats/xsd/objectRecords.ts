@@ -122,7 +122,7 @@ export function* readModels(reader: ByteReader): Steps<Model[]> {
   return models;
 }
 
-function placeModel({ points, placement }: ObjectRecord, models: Model[]): number[] {
+function transformModel({ points, placement }: ObjectRecord, models: Model[]): number[] {
   if (!placement) return points;
   const { modelIndex, matrix } = placement;
   if (modelIndex >= models.length) {
@@ -158,7 +158,7 @@ export function* readObjects(
   let nextYieldCount = COORDINATES_PER_STEP;
   for (let objectIndex = 0; objectIndex < objectCount; objectIndex++) {
     const object = readObject(reader);
-    const points = placeModel(object, models);
+    const points = transformModel(object, models);
     coordinateCount += points.length;
     for (let index = 0; index < points.length; index++) {
       // NaN separators fail every comparison, so they pass through unchanged.
