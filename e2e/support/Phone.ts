@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Locator, Page } from '@playwright/test';
 
 import type { DeviceSnapshot, LaunchOptions } from '@dev/preview/automation';
@@ -67,12 +65,6 @@ export class Phone {
         ? file
         : { name: file.name, mimeType: 'application/octet-stream', buffer: Buffer.from(file.bytes) },
     );
-  }
-
-  /** Taps `button` and resolves to the file or text that the app then shares. */
-  async receiveSharedFile(button: Locator): Promise<NamedFile> {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), button.tap()]);
-    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

@@ -35,6 +35,11 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** `0310` gives `310`. Text with any character other than digits is returned unchanged. */
+export function removeLeadingZeros(text: string): string {
+  return text.replace(/^0+(?=\d+$)/, '');
+}
+
 /** Reads a typed number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
   const trimmed = text.trim();

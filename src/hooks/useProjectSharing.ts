@@ -7,7 +7,7 @@ import { listOxsLosses, writeOxs, type OxsLoss } from '@/formats';
 import type { SharedFile } from '@/services';
 import { StorageError } from '@/storage';
 import { useAppDispatch, useDependencies } from '@/store/hooks';
-import { readProjectSnapshot, type ProjectSnapshot } from '@/store/projects';
+import { readProjectSnapshot, type ProjectContent } from '@/store/projects';
 
 const PICTURE_OPTIONS = { maxSide: 1600, marginFraction: 0.06 };
 
@@ -36,7 +36,7 @@ export function useProjectSharing(): ProjectSharing {
     /** `createFile` resolves to null if the user cancels. */
     async function shareProject(
       projectId: string,
-      createFile: (snapshot: ProjectSnapshot) => Promise<SharedFile | null>,
+      createFile: (snapshot: ProjectContent) => Promise<SharedFile | null>,
     ): Promise<void> {
       if (isSharingRef.current) return;
       isSharingRef.current = true;
@@ -55,7 +55,7 @@ export function useProjectSharing(): ProjectSharing {
       }
     }
 
-    async function createPictureFile({ project, chart, doneMask }: ProjectSnapshot): Promise<SharedFile> {
+    async function createPictureFile({ project, chart, doneMask }: ProjectContent): Promise<SharedFile> {
       toast.show({ message: 'Preparing your picture…' });
       const { pngBytes } = await renderPicture(chart, doneMask, PICTURE_OPTIONS);
       return { name: toFileName(project.name, 'png'), mimeType: 'image/png', chunks: [pngBytes] };
@@ -70,7 +70,7 @@ export function useProjectSharing(): ProjectSharing {
       });
     }
 
-    async function createOxsFile({ project, chart, doneMask }: ProjectSnapshot): Promise<SharedFile | null> {
+    async function createOxsFile({ project, chart, doneMask }: ProjectContent): Promise<SharedFile | null> {
       const losses = await listOxsLosses(chart);
       if (losses.length > 0 && !(await confirmLosses(losses))) return null;
       toast.show({ message: 'Preparing your chart…' });

@@ -11,3 +11,8 @@ export class StorageError extends Error {
     super(message);
   }
 }
+
+/** Whether a backup may replace the data. Data of a later release is neither missing nor damaged. */
+export function isRepairableError(error: unknown): boolean {
+  return error instanceof StorageError && error.code !== 'newer-version';
+}

@@ -9,7 +9,7 @@ import { WriteQueue } from './WriteQueue';
 export { decodeChart, encodeChart } from './chartFile';
 export type { PatternFiles } from './ChartStore';
 export * from './paths';
-export { StorageError, type StorageErrorCode } from './StorageError';
+export { isRepairableError, StorageError, type StorageErrorCode } from './StorageError';
 export { QUARANTINE_PREFIX } from './ValueStore';
 
 export interface Storage {

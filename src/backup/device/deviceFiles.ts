@@ -1,15 +1,14 @@
 import type { DoneMask } from '@/domain/pattern';
 import type { Pattern, Project } from '@/domain/records';
 import { runInSlices } from '@/formats';
-import { decodeChart, StorageError, type PatternFiles, type Storage } from '@/storage';
+import { decodeChart, isRepairableError, type PatternFiles, type Storage } from '@/storage';
 
 import { BackupError, decodeOrThrow } from '../BackupError';
 import type { BackupContext } from '../context';
 import { validateChart } from '../formats/validateChart';
 
-/** A file of a later release is neither missing nor damaged, and must not be replaced. */
 function ignoreDamage(error: unknown): null {
-  if (error instanceof StorageError && error.code !== 'newer-version') return null;
+  if (isRepairableError(error)) return null;
   throw error;
 }
 

@@ -1,3 +1,5 @@
+import { removeLeadingZeros } from '../text';
+
 const BRAND_NAMES = new Map([
   ['dmc', 'DMC'],
   ['anc', 'Anchor'],
@@ -34,12 +36,12 @@ function toComparable(text: string): string {
 export function normalizeThreadIdentity({ brand, code }: ThreadIdentity): ThreadIdentity {
   const brandName = BRAND_NAMES.get(toComparable(brand)) ?? collapseWhitespace(brand);
   if (brandName !== 'DMC') return { brand: brandName, code: collapseWhitespace(code) };
-  const dmcCode = toComparable(code).replace(/^0+(?=\d+$)/, '');
+  const dmcCode = removeLeadingZeros(toComparable(code));
   return { brand: brandName, code: DMC_CODE_NAMES.get(dmcCode) ?? dmcCode.toUpperCase() };
 }
 
 /** Returns a key that is equal for every spelling of one thread or bead. It is also the id of a thread record. */
 export function getThreadKey(identity: ThreadIdentity): string {
   const { brand, code } = normalizeThreadIdentity(identity);
-  return `${toComparable(brand)} ${toComparable(code).replace(/^0+(?=\d+$)/, '')}`;
+  return `${toComparable(brand)} ${removeLeadingZeros(toComparable(code))}`;
 }

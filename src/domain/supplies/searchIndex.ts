@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../text';
+import { normalizeSearchText, removeLeadingZeros } from '../text';
 
 /** What sorting and searching need of one item. It holds no quantity, so it survives a change of stock. */
 export interface IndexEntry {
@@ -10,10 +10,6 @@ export interface IndexEntry {
 }
 
 const NUMBER_WIDTH = 8;
-
-function removeLeadingZeros(text: string): string {
-  return text.replace(/^0+(?=\d+$)/, '');
-}
 
 /** Numbers sort by value and after letters: B5200, Blanc, 3, 310, 3865. */
 export function createSortKey(fields: readonly (string | number)[]): string {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { StorageError, type StorageErrorCode } from '@/storage';
+import { isRepairableError, StorageError, type StorageErrorCode } from '@/storage';
 import { repairProject } from '@/store/backup';
 import { useAppDispatch } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
@@ -19,8 +19,7 @@ function openOrRepair(projectId: string): AppThunk<Promise<StitchingSession>> {
     try {
       return await dispatch(openStitchingSession(projectId));
     } catch (error) {
-      const isRepairable = error instanceof StorageError && error.code !== 'newer-version';
-      if (!isRepairable || !(await dispatch(repairProject(projectId)))) throw error;
+      if (!isRepairableError(error) || !(await dispatch(repairProject(projectId)))) throw error;
       return dispatch(openStitchingSession(projectId));
     }
   };

@@ -8,10 +8,9 @@ import { saveRecords, selectPattern, selectProject, updateProject } from '../rec
 import type { AppThunk } from '../types';
 import { deleteProjectFiles, listRecordDeletions } from './projectFiles';
 
-export interface ProjectSnapshot {
+export interface ProjectContent {
   project: Project;
   chart: Chart;
-  /** A copy, which later marking does not change. */
   doneMask: DoneMask;
 }
 
@@ -37,14 +36,28 @@ export function deleteProject(projectId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Rejects with a `StorageError` if a record or file of the project is missing or damaged. */
-export function readProjectSnapshot(projectId: string): AppThunk<Promise<ProjectSnapshot>> {
+/**
+ * Resolves to the project with its shared done mask, which marking changes in place.
+ * Rejects with a `StorageError` if a record or file of the project is missing or damaged.
+ */
+export function openProjectContent(projectId: string): AppThunk<Promise<ProjectContent>> {
   return async (_dispatch, getState, { storage }) => {
     const project = selectProject(getState(), projectId);
     const pattern = project && selectPattern(getState(), project.patternId);
     if (!pattern)
       throw new StorageError('missing', `No project or pattern record for projectId=${projectId}`);
-    const [chart, mask] = await Promise.all([storage.charts.readChart(pattern), storage.masks.open(project)]);
-    return { project, chart, doneMask: mask.slice() };
+    const [chart, doneMask] = await Promise.all([
+      storage.charts.readChart(pattern),
+      storage.masks.open(project),
+    ]);
+    return { project, chart, doneMask };
+  };
+}
+
+/** Like `openProjectContent`, but with a copy of the done mask, which later marking does not change. */
+export function readProjectSnapshot(projectId: string): AppThunk<Promise<ProjectContent>> {
+  return async (dispatch) => {
+    const content = await dispatch(openProjectContent(projectId));
+    return { ...content, doneMask: content.doneMask.slice() };
   };
 }

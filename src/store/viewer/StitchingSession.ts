@@ -11,7 +11,8 @@ import { applyDoneCount } from '@/domain/projectStatus';
 import { StorageError } from '@/storage';
 
 import { recordStitches, recordStitchingTime } from '../goals';
-import { selectPattern, selectProject, updateProject } from '../records';
+import { openProjectContent } from '../projects';
+import { selectProject, updateProject } from '../records';
 import type { AppDispatch, AppThunk, Dependencies, RootState } from '../types';
 import { viewerChanged } from './slice';
 
@@ -161,17 +162,13 @@ export class StitchingSession {
 /** Reads the project's chart and mask. Rejects with a `StorageError` if either cannot be used. */
 export function openStitchingSession(projectId: string): AppThunk<Promise<StitchingSession>> {
   return async (dispatch, getState, { storage }) => {
-    const project = selectProject(getState(), projectId);
-    const pattern = project && selectPattern(getState(), project.patternId);
-    if (!project || !pattern)
-      throw new StorageError('missing', `No pattern record for projectId=${projectId}`);
-    const [chart, mask] = await Promise.all([storage.charts.readChart(pattern), storage.masks.open(project)]);
+    const { project, chart, doneMask } = await dispatch(openProjectContent(projectId));
     if (chart.stitches.count !== project.totalCount) {
       throw new StorageError(
         'damaged',
         `The chart of projectId=${projectId} lacks totalCount=${project.totalCount}`,
       );
     }
-    return new StitchingSession(projectId, chart, mask, { dispatch, getState, masks: storage.masks });
+    return new StitchingSession(projectId, chart, doneMask, { dispatch, getState, masks: storage.masks });
   };
 }
