@@ -9,6 +9,8 @@ export interface StitchChange {
   stitchIndices: Uint32Array;
   /** The new state. */
   isDone: boolean;
+  /** How many stitches of an unmark today's log did not hold. The change that reverts it does not log those. */
+  unloggedCount?: number;
 }
 
 /** Changes a done mask in place, and keeps its counts and its undo history. */
@@ -85,6 +87,12 @@ export class StitchProgress implements IndexedStitches {
     return change;
   }
 
+  /** Applies the inverse of `change`, without adding an undo step. */
+  revertChange({ stitchIndices, isDone, unloggedCount }: StitchChange): StitchChange | null {
+    const inverse = this.setStitches(stitchIndices, !isDone);
+    return inverse && { ...inverse, unloggedCount };
+  }
+
   undo(): StitchChange | null {
     return this.revertLatest(this.undoStack, this.redoStack);
   }
@@ -96,7 +104,7 @@ export class StitchProgress implements IndexedStitches {
   /** Discards steps that another writer of the mask has already reverted. */
   private revertLatest(source: StitchChange[], destination: StitchChange[]): StitchChange | null {
     for (let step = source.pop(); step; step = source.pop()) {
-      const change = this.setStitches(step.stitchIndices, !step.isDone);
+      const change = this.revertChange(step);
       if (!change) continue;
       destination.push(change);
       return change;

@@ -1,4 +1,4 @@
-import { addToLog, type LocalDate } from '@/domain/goals';
+import { addToLog, getDayTotal, type LocalDate } from '@/domain/goals';
 import { applyDoneCount } from '@/domain/projectStatus';
 import { deleteRecord, putRecord, type Goal, type LogEntry, type RecordChange } from '@/domain/records';
 
@@ -10,13 +10,20 @@ function createLogChange(state: RootState, entry: LogEntry): RecordChange {
   return putRecord('logs', addToLog(state.records.logs, state.device.id, entry));
 }
 
-/** Records that the user marked (`stitchesAdded` > 0) or unmarked stitches, leaving the project at `doneCount`. */
-export function recordStitches(projectId: string, doneCount: number, stitchesAdded: number): AppThunk {
+/**
+ * Records that the user marked (`stitchesAdded` > 0) or unmarked stitches, leaving the project at `doneCount`.
+ * Returns the change to today's log, which is smaller for an unmark that reaches 0.
+ */
+export function recordStitches(
+  projectId: string,
+  doneCount: number,
+  stitchesAdded: number,
+): AppThunk<number> {
   return (dispatch, getState) => {
     dispatch(refreshToday());
     const state = getState();
     const project = state.records.projects[projectId];
-    if (!project) return;
+    if (!project) return 0;
     const now = Date.now();
     const projectChange = putRecord('projects', {
       ...applyDoneCount(project, doneCount, now),
@@ -29,6 +36,9 @@ export function recordStitches(projectId: string, doneCount: number, stitchesAdd
       seconds: 0,
     });
     void dispatch(saveRecords([projectChange, logChange]));
+    const countLogged = ({ records }: RootState): number =>
+      getDayTotal(records.logs, state.device.today, projectId).stitches;
+    return countLogged(getState()) - countLogged(state);
   };
 }
 

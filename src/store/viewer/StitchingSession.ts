@@ -30,7 +30,9 @@ export class StitchingSession {
   readonly progress: StitchProgress;
   readonly clock = new StitchingClock();
   private readonly listeners = new Set<ChangeListener>();
-  private activeStroke: { stroke: Stroke; changedIndices: number[] } | null = null;
+  private activeStroke: { stroke: Stroke; changedIndices: number[]; unloggedCount: number } | null = null;
+  /** The finish date that an unmark has cleared, which a stray tap must not lose. */
+  private completedAt: number | null = null;
 
   constructor(
     readonly projectId: string,
@@ -78,7 +80,11 @@ export class StitchingSession {
 
   beginStroke(filter: StitchFilter, point: ChartPoint): void {
     this.endStroke();
-    this.activeStroke = { stroke: new Stroke(this.progress, filter, point), changedIndices: [] };
+    this.activeStroke = {
+      stroke: new Stroke(this.progress, filter, point),
+      changedIndices: [],
+      unloggedCount: 0,
+    };
   }
 
   extendStroke(point: ChartPoint): void {
@@ -86,7 +92,8 @@ export class StitchingSession {
     const { stroke, changedIndices } = this.activeStroke;
     const stitchIndices = stroke.extendTo(point);
     changedIndices.push(...stitchIndices);
-    this.applyChange(() => this.progress.setStitches(stitchIndices, stroke.isDone));
+    const change = this.applyChange(() => this.progress.setStitches(stitchIndices, stroke.isDone));
+    this.activeStroke.unloggedCount += change?.unloggedCount ?? 0;
   }
 
   /** Makes the whole stroke one undo step. */
@@ -99,7 +106,7 @@ export class StitchingSession {
 
   cancelStroke(): void {
     const change = this.takeStrokeChange();
-    if (change) this.applyChange(() => this.progress.setStitches(change.stitchIndices, !change.isDone));
+    if (change) this.applyChange(() => this.progress.revertChange(change));
   }
 
   /** Moves the time that the clock has counted to the log. */
@@ -116,23 +123,40 @@ export class StitchingSession {
     return {
       stitchIndices: Uint32Array.from(activeStroke.changedIndices),
       isDone: activeStroke.stroke.isDone,
+      unloggedCount: activeStroke.unloggedCount,
     };
   }
 
-  private applyChange(changeMask: () => StitchChange | null): void {
-    const { dispatch, getState, masks } = this.context;
+  private applyChange(changeMask: () => StitchChange | null): StitchChange | null {
+    const { getState, masks } = this.context;
     // A gesture can arrive after sync has deleted the project and closed its mask.
-    if (!selectProject(getState(), this.projectId)) return;
+    const project = selectProject(getState(), this.projectId);
+    if (!project) return null;
+    this.completedAt = project.completedAt ?? this.completedAt;
     this.clock.recordActivity(Date.now());
     const change = changeMask();
     if (change) {
-      const stitchesAdded = change.stitchIndices.length * (change.isDone ? 1 : -1);
       // Microtasks run in order, so the redrawn tile reaches the UI thread before the saves and React's render.
       this.listeners.forEach((listener) => listener(change));
       void masks.saveStitches(this.projectId, change.stitchIndices);
-      dispatch(recordStitches(this.projectId, this.progress.doneCount, stitchesAdded));
+      this.recordChange(change);
     }
     this.publishViewerState();
+    return change;
+  }
+
+  private recordChange(change: StitchChange): void {
+    const { projectId, completedAt } = this;
+    const { dispatch } = this.context;
+    const { doneCount } = this.progress;
+    const changedCount = change.stitchIndices.length;
+    if (!change.isDone) {
+      change.unloggedCount = changedCount + dispatch(recordStitches(projectId, doneCount, -changedCount));
+      return;
+    }
+    dispatch(recordStitches(projectId, doneCount, Math.max(0, changedCount - (change.unloggedCount ?? 0))));
+    if (completedAt !== null && doneCount === this.chart.stitches.count)
+      dispatch(updateProject(projectId, { completedAt }));
   }
 
   /** The mask is authoritative: a record with another count is corrected. */
