@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SHEET_ANIMATION_DURATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
@@ -11,6 +11,7 @@ import { useSheetRegistration } from './SheetProvider';
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
+  const id = useId();
   useSheetRegistration(isOpen);
 
   // The last props of the open sheet stay rendered during the closing animation, because the caller
@@ -39,9 +40,10 @@ export function Sheet(props: SheetProps) {
   }, [isOpen]);
 
   if (!retainedProps) return null;
+  // The portal host renders its nodes without keys, so a closed panel would otherwise be reused for the next sheet.
   return (
     <Portal key={openingCount}>
-      <SheetPanel {...retainedProps} isOpen={isOpen} />
+      <SheetPanel key={`${id}-${openingCount}`} {...retainedProps} isOpen={isOpen} />
     </Portal>
   );
 }

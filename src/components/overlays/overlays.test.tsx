@@ -156,6 +156,25 @@ describe('toast', () => {
 });
 
 describe('sheet', () => {
+  test('a sheet opened while another closes keeps its own panel', async () => {
+    const renderSheets = (openTitle) => (
+      <>
+        {['Layers', 'Info'].map((title) => (
+          <Sheet key={title} isOpen={title === openTitle} onClose={jest.fn()} title={title}>
+            <Text>{title} content</Text>
+          </Sheet>
+        ))}
+      </>
+    );
+    render(renderSheets('Layers'), { wrapper: Providers });
+    screen.rerender(renderSheets('Info'));
+    const content = screen.getByText('Info content');
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(content).toBeOnTheScreen();
+  });
+
   test.each(['content', 'tall'])('an open sheet of size %s shows its children', async (size) => {
     await openSheet({ size });
 
