@@ -43,7 +43,7 @@ async function launchWithUrl(launchUrl: string) {
   return { files, openUrl: (url: string) => handleEvent({ url }) };
 }
 
-it.each([
+test.each([
   [INBOX_URL, 'Winter Robin.oxs'],
   ['content://documents/document/primary%3ADownload%2FRobin.XSD', 'Robin.XSD'],
   ['content://documents/document/primary%3ARobin.oxs', 'Robin.oxs'],
@@ -54,11 +54,11 @@ it.each([
   expect(files.map((file) => file.name)).toEqual([expected]);
 });
 
-it('ignores a link that is not a file', async () => {
+test('ignores a link that is not a file', async () => {
   expect((await launchWithUrl('crosslet://projects')).files).toEqual([]);
 });
 
-it('reports the launch file once when it also arrives as an event', async () => {
+test('reports the launch file once when it also arrives as an event', async () => {
   const { files, openUrl } = await launchWithUrl(INBOX_URL);
 
   openUrl(INBOX_URL);
@@ -66,7 +66,7 @@ it('reports the launch file once when it also arrives as an event', async () => 
   expect(files).toHaveLength(1);
 });
 
-it('reports a file that is opened again after its release', async () => {
+test('reports a file that is opened again after its release', async () => {
   const url = 'content://mail/attachments/17';
   const { files, openUrl } = await launchWithUrl(url);
   await files[0].release();
@@ -76,7 +76,7 @@ it('reports a file that is opened again after its release', async () => {
   expect(files).toHaveLength(2);
 });
 
-it('deletes an inbox copy on release', async () => {
+test('deletes an inbox copy on release', async () => {
   const { files } = await launchWithUrl(INBOX_URL);
 
   await files[0].release();
@@ -84,7 +84,7 @@ it('deletes an inbox copy on release', async () => {
   expect(mockExistingUris.has(INBOX_URL)).toBe(false);
 });
 
-it.each([
+test.each([
   'file:///private/var/mobile/Library/Mobile%20Documents/Inbox/Robin.oxs',
   'content://downloads/Robin.oxs',
 ])('keeps the original at %s on release', async (url) => {
@@ -95,7 +95,7 @@ it.each([
   expect(mockExistingUris.has(url)).toBe(true);
 });
 
-it("deletes the picker's copy on release", async () => {
+test("deletes the picker's copy on release", async () => {
   const uri = 'file:///cache/DocumentPicker/1.oxs';
   mockExistingUris.add(uri);
   jest

@@ -24,7 +24,7 @@ async function renderThumbnail(rows = ['ab']) {
   return app;
 }
 
-it.each([
+test.each([
   [['ab', 'ba'], 'cover'],
   [['a.', '.a'], 'contain'],
 ])('the thumbnail of %j has contentFit=%s', async (rows, contentFit) => {
@@ -33,7 +33,7 @@ it.each([
   expect(await findThumbnail()).toHaveProp('contentFit', contentFit);
 });
 
-it('shows a stored thumbnail without reading the chart or the mask', async () => {
+test('shows a stored thumbnail without reading the chart or the mask', async () => {
   const app = await renderThumbnail();
   app.services.files.readPaths.length = 0;
 
@@ -43,7 +43,7 @@ it('shows a stored thumbnail without reading the chart or the mask', async () =>
   expect(app.services.files.readPaths).toEqual([]);
 });
 
-it('replaces the thumbnail file when the progress changes', async () => {
+test('replaces the thumbnail file when the progress changes', async () => {
   const app = await renderThumbnail();
 
   await changeProgress(app);
@@ -51,7 +51,7 @@ it('replaces the thumbnail file when the progress changes', async () => {
   await waitFor(() => expect(listThumbnailPaths(app)).toEqual([expect.stringContaining('-1-5_')]));
 });
 
-it('redraws a thumbnail only once its screen is focused again', async () => {
+test('redraws a thumbnail only once its screen is focused again', async () => {
   const app = await renderThumbnail();
   await app.user.press(screen.getByRole('tab', { name: 'More' }));
 
@@ -64,7 +64,7 @@ it('redraws a thumbnail only once its screen is focused again', async () => {
   await waitFor(() => expect(listThumbnailPaths(app)).toEqual([expect.stringContaining('-1-5_')]));
 });
 
-it('redraws a thumbnail whose file cannot be decoded', async () => {
+test('redraws a thumbnail whose file cannot be decoded', async () => {
   const app = await renderThumbnail();
   const [path] = listThumbnailPaths(app);
   const imageBytes = app.services.files.entries.get(path);

@@ -30,13 +30,13 @@ async function drawChart(chart: Chart, doneIndices: number[] = [], maxSide = 100
   return { ...picture, width, height, getColor };
 }
 
-it('draws a done cross in the color of its thread', async () => {
+test('draws a done cross in the color of its thread', async () => {
   const { getColor } = await drawChart(buildChart(['b.b']), [0]);
 
   expect(getColor(0.5, 0.5)).toEqual(RED);
 });
 
-it('fades a cross that is not done toward the fabric', async () => {
+test('fades a cross that is not done toward the fabric', async () => {
   const { getColor } = await drawChart(buildChart(['b.b']), [0]);
 
   expect(getColor(2.5, 0.5)).toEqual(
@@ -44,26 +44,26 @@ it('fades a cross that is not done toward the fabric', async () => {
   );
 });
 
-it('draws a project without progress in full color', async () => {
+test('draws a project without progress in full color', async () => {
   const { getColor } = await drawChart(buildChart(['b.b']));
 
   expect(getColor(2.5, 0.5)).toEqual(RED);
 });
 
-it("shows the file's cloth color in an empty cell", async () => {
+test("shows the file's cloth color in an empty cell", async () => {
   const { getColor } = await drawChart(buildChart(['b.b'], { clothRgb: '#102030' }));
 
   expect(getColor(1.5, 0.5)).toEqual([0x10, 0x20, 0x30]);
 });
 
-it('draws a half stitch along one diagonal only', async () => {
+test('draws a half stitch along one diagonal only', async () => {
   const stitches = [{ shape: StitchShape.HalfSlash, thread: 'b', x: 1, y: 0 }];
   const { getColor } = await drawChart(buildChart(['a..a'], { stitches }));
 
   expect([getColor(1.75, 0.25), getColor(1.2, 0.2)]).toEqual([RED, FABRIC]);
 });
 
-it.each([
+test.each([
   ['a backstitch', StitchShape.Line, [1, 0.5, 3, 0.5]],
   ['a French knot', StitchShape.Knot, [2, 0.5]],
   ['a bead', StitchShape.Bead, [2, 0.5]],
@@ -73,19 +73,19 @@ it.each([
   expect(getColor(2, 0.5)).toEqual(RED);
 });
 
-it('crops the empty cells around the design', async () => {
+test('crops the empty cells around the design', async () => {
   const { width, height, getColor } = await drawChart(buildChart(['.....', '..aa.', '..ab.', '.....']));
 
   expect([width, height, getColor(1.5, 1.5)]).toEqual([2 * CELL_SIZE, 2 * CELL_SIZE, RED]);
 });
 
-it('scales down a chart that has more cells than the picture has pixels', async () => {
+test('scales down a chart that has more cells than the picture has pixels', async () => {
   const { width, height } = await drawChart(generateChart({ width: 200, height: 100 }), [], 50);
 
   expect([width, height]).toEqual([50, 25]);
 });
 
-it('rejects when its signal has aborted', async () => {
+test('rejects when its signal has aborted', async () => {
   const controller = new AbortController();
   controller.abort();
 

@@ -1,5 +1,3 @@
-export { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
-
 export { FocusedStatusBar } from './FocusedStatusBar';
 export { FormScreen, Screen, ScrollScreen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

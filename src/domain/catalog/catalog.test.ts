@@ -22,7 +22,7 @@ describe('search', () => {
     buildCatalogEntry("Shepherd's Hut"),
   ];
 
-  it.each([
+  test.each([
     ['  CAFE ', ['Café Robin']],
     ['winter', ['Café Robin', 'Winter Fox']],
     ['robin   winter', ['Café Robin']],
@@ -43,23 +43,23 @@ describe('search', () => {
     expect(matches.map((entry) => entry.title)).toEqual(expectedTitles);
   });
 
-  it('truncates long text without splitting a surrogate pair', () => {
+  test('truncates long text without splitting a surrogate pair', () => {
     expect(toSearchText(`a${'🌹'.repeat(300)}`)).toBe(`a${'🌹'.repeat(199)}`);
   });
 });
 
-it('lists an entry once when two pages contain it', () => {
+test('lists an entry once when two pages contain it', () => {
   const [first, second] = buildCatalogEntries(2);
 
   expect(deduplicateEntries([first, second, { ...second }])).toEqual([first, second]);
 });
 
-it('omits an item that exceeds the JSON limit and keeps later ones', () => {
+test('omits an item that exceeds the JSON limit and keeps later ones', () => {
   expect(limitJsonLength(['a', 'x'.repeat(50), 'b'], 10)).toEqual(['a', 'b']);
 });
 
 describe('rows', () => {
-  it('leaves the last grid row incomplete', () => {
+  test('leaves the last grid row incomplete', () => {
     const entries = buildCatalogEntries(5);
 
     expect(buildGridRows(entries, 3)).toMatchObject([
@@ -68,7 +68,7 @@ describe('rows', () => {
     ]);
   });
 
-  it('orders the beginner carousel by stitch count', () => {
+  test('orders the beginner carousel by stitch count', () => {
     const large = buildCatalogEntry('Large', { difficulty: 'beginner', stitchCount: 900 });
     const small = buildCatalogEntry('Small', { difficulty: 'beginner', stitchCount: 100 });
 
@@ -77,13 +77,13 @@ describe('rows', () => {
     expect(row.entries).toEqual([small, large]);
   });
 
-  it('omits the carousel of a collection without cached entries', () => {
+  test('omits the carousel of a collection without cached entries', () => {
     const collections = [{ id: 'folk', title: 'Folk', description: '', entryCount: 3 }];
 
     expect(buildCarouselRows({ collections, entries: buildCatalogEntries(1) })).toEqual([]);
   });
 
-  it('places every entry in the home grid exactly once', () => {
+  test('places every entry in the home grid exactly once', () => {
     const entries = buildCatalogEntries(11);
 
     const rows = buildHomeRows(entries, [], 2);

@@ -23,7 +23,7 @@ function buildProject(fields: Partial<Project>) {
 }
 
 describe('getPatternTitle', () => {
-  it.each([
+  test.each([
     ['  Winter\n Robin ', 'x.oxs', 'Winter Robin'],
     [null, 'winter_robin.v2.OXS', 'winter robin.v2'],
     [' ', '.oxs', 'Untitled chart'],
@@ -31,16 +31,16 @@ describe('getPatternTitle', () => {
     expect(getPatternTitle(chartTitle, fileName)).toBe(expected);
   });
 
-  it('truncates a long title without splitting a surrogate pair', () => {
+  test('truncates a long title without splitting a surrogate pair', () => {
     expect(getPatternTitle('🌷'.repeat(500), 'x.oxs')).toBe('🌷'.repeat(MAX_PROJECT_NAME_LENGTH));
   });
 });
 
-it('numbers a name that other projects have', () => {
+test('numbers a name that other projects have', () => {
   expect(createUniqueName('Robin', ['Robin', 'Robin (2)'])).toBe('Robin (3)');
 });
 
-it('sorts projects by their last stitch, or by their creation if they have none', () => {
+test('sorts projects by their last stitch, or by their creation if they have none', () => {
   const projects = [
     buildProject({ id: 'oldest', createdAt: 1 }),
     buildProject({ id: 'stitched', createdAt: 2, lastStitchedAt: 9 }),
@@ -50,27 +50,27 @@ it('sorts projects by their last stitch, or by their creation if they have none'
   expect(sortProjects(projects).map(({ id }) => id)).toEqual(['stitched', 'new', 'oldest']);
 });
 
-it('finds projects by every word of the query, ignoring case, accents and order', () => {
+test('finds projects by every word of the query, ignoring case, accents and order', () => {
   const projects = [buildProject({ name: 'Noël in Paris' }), buildProject({ name: 'Paris roofs' })];
 
   expect(searchProjects(projects, 'PARIS  noel')).toEqual([projects[0]]);
 });
 
 describe('findCurrentProject', () => {
-  it('prefers a started project to a newer one without stitches', () => {
+  test('prefers a started project to a newer one without stitches', () => {
     const projects = [buildProject({ id: 'new' }), buildProject({ id: 'started', lastStitchedAt: 1 })];
 
     expect(findCurrentProject(projects, new Set())?.id).toBe('started');
   });
 
-  it('skips read-only and archived projects', () => {
+  test('skips read-only and archived projects', () => {
     const projects = [buildProject({ id: 'locked' }), buildProject({ id: 'archived', status: 'archived' })];
 
     expect(findCurrentProject(projects, new Set(['locked']))).toBeUndefined();
   });
 });
 
-it.each([
+test.each([
   [{ lastStitchedAt: new Date(2027, 2, 1, 0, 5).getTime() }, 'Stitched today'],
   [{ lastStitchedAt: new Date(2027, 1, 28, 23, 55).getTime() }, 'Stitched yesterday'],
   [{ createdAt: new Date(2027, 0, 3).getTime() }, 'Added 3 Jan'],
@@ -79,7 +79,7 @@ it.each([
   expect(describeLastActivity(buildProject(fields), '2027-03-01')).toBe(expected);
 });
 
-it.each([
+test.each([
   [0, 'Nothing on the go'],
   [3, 'Three on the go'],
   [12, '12 on the go'],

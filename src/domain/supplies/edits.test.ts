@@ -5,17 +5,17 @@ const TWO = { ...ONE, skeinsOwned: 2 };
 const FIVE = { ...ONE, skeinsOwned: 5 };
 
 describe('applyEdits', () => {
-  it('keeps the target’s value of a field that was not edited', () => {
+  test('keeps the target’s value of a field that was not edited', () => {
     expect(applyEdits(ONE, { skeinsOwned: 1, notes: 'Box 4' }, FIVE)).toEqual({ ...FIVE, notes: 'Box 4' });
   });
 
-  it('prefers the edit of a field that the target also changed', () => {
+  test('prefers the edit of a field that the target also changed', () => {
     expect(applyEdits(ONE, TWO, FIVE)).toEqual(TWO);
   });
 });
 
 describe('revertSave', () => {
-  it.each([
+  test.each([
     ['reverts an edit', ONE, TWO, TWO, ONE],
     ['reverts an addition', undefined, ONE, ONE, undefined],
     [

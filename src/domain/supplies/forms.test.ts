@@ -9,7 +9,7 @@ function listInvalidFields(schema, input) {
 }
 
 describe('the thread form', () => {
-  it.each([
+  test.each([
     [' dmc ', '0310', '310'],
     ['DMC', ' DMC 0310', '310'],
     ['', 'dmc310', '310'],
@@ -23,12 +23,12 @@ describe('the thread form', () => {
     expect(thread).toMatchObject({ brand: 'DMC', code: expectedCode });
   });
 
-  it('accepts any other brand and code', () => {
+  test('accepts any other brand and code', () => {
     const thread = threadFormSchema.parse({ ...THREAD, brand: ' Weeks  Dye Works', code: 'Black ' });
     expect(thread).toMatchObject({ brand: 'Weeks Dye Works', code: 'Black' });
   });
 
-  it.each([
+  test.each([
     ['1,5', 1.5],
     [' 2.0 ', 2],
     ['½', 0.5],
@@ -40,15 +40,15 @@ describe('the thread form', () => {
     expect(threadFormSchema.parse({ ...THREAD, skeinsOwned }).skeinsOwned).toBe(expected);
   });
 
-  it.each(['-1', '-½', '999.5', '1.3', '11/2', '', 'two'])('refuses "%s" skeins', (skeinsOwned) => {
+  test.each(['-1', '-½', '999.5', '1.3', '11/2', '', 'two'])('refuses "%s" skeins', (skeinsOwned) => {
     expect(listInvalidFields(threadFormSchema, { ...THREAD, skeinsOwned })).toEqual(['skeinsOwned']);
   });
 
-  it.each([' ', 'DMC'])('refuses the code "%s"', (code) => {
+  test.each([' ', 'DMC'])('refuses the code "%s"', (code) => {
     expect(listInvalidFields(threadFormSchema, { ...THREAD, code })).toEqual(['code']);
   });
 
-  it('replaces filled-in details when the code changes', () => {
+  test('replaces filled-in details when the code changes', () => {
     const previous = { ...THREAD, name: 'Black', rgb: '#000000' };
     expect(fillThreadDetails(previous, { brand: 'DMC', code: '699' })).toEqual({
       name: 'Green',
@@ -56,33 +56,33 @@ describe('the thread form', () => {
     });
   });
 
-  it('clears filled-in details for another brand', () => {
+  test('clears filled-in details for another brand', () => {
     const previous = { ...THREAD, name: 'Black', rgb: '#000000' };
     expect(fillThreadDetails(previous, { brand: 'Anchor', code: '310' })).toEqual({ name: '', rgb: null });
   });
 
-  it('replaces a chosen color when the code becomes a DMC code', () => {
+  test('replaces a chosen color when the code becomes a DMC code', () => {
     const previous = { ...THREAD, code: '4010', rgb: '#00FF00' };
     expect(fillThreadDetails(previous, { brand: 'DMC', code: '310' }).rgb).toBe('#000000');
   });
 
-  it('keeps a name that the user typed', () => {
+  test('keeps a name that the user typed', () => {
     expect(fillThreadDetails({ ...THREAD, name: 'Holly' }, { brand: 'DMC', code: '699' }).name).toBe('Holly');
   });
 });
 
 describe('the fabric form', () => {
-  it('stores inches as centimeters', () => {
+  test('stores inches as centimeters', () => {
     const fabric = createFabricFormSchema('in').parse({ ...FABRIC, width: '21½', height: '18,0' });
     expect([fabric.widthCm, fabric.heightCm]).toEqual([expect.closeTo(54.61), expect.closeTo(45.72)]);
   });
 
-  it('keeps the stored size of a field that was not edited', () => {
+  test('keeps the stored size of a field that was not edited', () => {
     const schema = createFabricFormSchema('in', { widthCm: 50, heightCm: 70 });
     expect(schema.parse({ ...FABRIC, width: '19.69' })).toMatchObject({ widthCm: 50, heightCm: 25.4 });
   });
 
-  it.each([
+  test.each([
     ['count', '5'],
     ['count', '41'],
     ['count', '14,5'],
@@ -95,15 +95,15 @@ describe('the fabric form', () => {
 });
 
 describe('the bead form', () => {
-  it('stores an empty weight as unknown', () => {
+  test('stores an empty weight as unknown', () => {
     expect(beadFormSchema.parse(BEAD).quantityGrams).toBeNull();
   });
 
-  it('reads a weight with a decimal comma', () => {
+  test('reads a weight with a decimal comma', () => {
     expect(beadFormSchema.parse({ ...BEAD, quantityGrams: '4,54' }).quantityGrams).toBe(4.54);
   });
 
-  it.each(['packs', 'quantityGrams'])('refuses a negative %s', (field) => {
+  test.each(['packs', 'quantityGrams'])('refuses a negative %s', (field) => {
     expect(listInvalidFields(beadFormSchema, { ...BEAD, [field]: '-1' })).toEqual([field]);
   });
 });

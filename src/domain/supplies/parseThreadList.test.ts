@@ -13,7 +13,7 @@ function describeAdditions(text, threads) {
 }
 
 describe('parseThreadList', () => {
-  it.each([
+  test.each([
     ['commas, semicolons and multipliers', '310, 321 x2; blanc', '310×1 321×2 Blanc×1'],
     ['commas without spaces', '310,321,666', '310×1 321×1 666×1'],
     ['codes that only spaces separate', '310 321 x2 b5200 ECRU', '310×1 321×2 B5200×1 Ecru×1'],
@@ -49,32 +49,32 @@ describe('parseThreadList', () => {
     expect(parse(text).unknownTexts).toEqual([]);
   });
 
-  it('reads a sheet of the whole DMC table', () => {
+  test('reads a sheet of the whole DMC table', () => {
     const rows = listDmcEntries().map(({ color }) => `${color.code}\t${color.name}\t2`);
     const expected = listDmcEntries().map(({ color }) => ({ item: color, skeinCount: 2 }));
     expect(parse(rows.join('\r\n')).additions).toEqual(expected);
   });
 
-  it('fills in the name and color of a DMC thread', () => {
+  test('fills in the name and color of a DMC thread', () => {
     expect(parse('310').additions[0].item).toMatchObject({ name: 'Black', rgb: '#000000' });
   });
 
-  it('recognizes a brand that the user already has', () => {
+  test('recognizes a brand that the user already has', () => {
     const threads = { 'sulky 1': { brand: 'Sulky', code: '1', skeinsOwned: 1 } };
     expect(describeAdditions('sulky 1005', threads)).toBe('Sulky 1005×1');
   });
 
-  it('names the parts that it does not understand and keeps the rest', () => {
+  test('names the parts that it does not understand and keeps the rest', () => {
     const { additions, unknownTexts } = parse('310, the sparkly one, 3 1o, 321');
     expect(unknownTexts).toEqual(['the sparkly one', '3 1o']);
     expect(additions).toHaveLength(2);
   });
 
-  it.each(['310 x1.3', '310 x-2', '310 x1000'])('refuses the quantity of %s', (text) => {
+  test.each(['310 x1.3', '310 x-2', '310 x1000'])('refuses the quantity of %s', (text) => {
     expect(parse(text)).toMatchObject({ additions: [], invalidQuantityTexts: [text] });
   });
 
-  it('refuses a quantity that takes the stock above 999', () => {
+  test('refuses a quantity that takes the stock above 999', () => {
     const threads = { 'dmc 310': { brand: 'DMC', code: '310', skeinsOwned: 999 } };
     expect(parse('310', threads).invalidQuantityTexts).toEqual(['310']);
   });

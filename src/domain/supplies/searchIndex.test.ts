@@ -12,47 +12,47 @@ const listIds = (entries) => entries.map(({ id }) => id);
 const searchDmc = (query) => searchEntries(listDmcEntries(), query).map(({ color }) => color.code);
 
 describe('sorting', () => {
-  it('puts named codes first and numbers by value', () => {
+  test('puts named codes first and numbers by value', () => {
     const entries = indexThreads(['3865', '310', 'Blanc', '3', 'B5200'].map((code) => ({ code })));
     expect(listIds(entries)).toEqual(['dmc b5200', 'dmc blanc', 'dmc 3', 'dmc 310', 'dmc 3865']);
   });
 
-  it('puts DMC before the other brands', () => {
+  test('puts DMC before the other brands', () => {
     const entries = indexThreads(['Madeira', 'Anchor', 'DMC'].map((brand) => ({ brand, code: '1' })));
     expect(listIds(entries)).toEqual(['dmc 1', 'anchor 1', 'madeira 1']);
   });
 });
 
 describe('searching', () => {
-  it.each(['310', ' DMC 0310 ', 'dmc310', '#310', 'BLACK 310'])('finds DMC 310 for "%s"', (query) => {
+  test.each(['310', ' DMC 0310 ', 'dmc310', '#310', 'BLACK 310'])('finds DMC 310 for "%s"', (query) => {
     expect(searchDmc(query)).toEqual(['310']);
   });
 
-  it('ranks an exact code above codes that contain it', () => {
+  test('ranks an exact code above codes that contain it', () => {
     expect(searchDmc('33').slice(0, 2)).toEqual(['33', '333']);
     expect(searchDmc('801').slice(0, 2)).toEqual(['801', '3801']);
   });
 
-  it('takes grey for gray', () => {
+  test('takes grey for gray', () => {
     expect(searchDmc('pearl grey')).toContain('415');
   });
 
-  it('finds a thread by its notes, ignoring accents', () => {
+  test('finds a thread by its notes, ignoring accents', () => {
     const entries = indexThreads([{ code: '310', notes: 'Boîte 2' }, { code: '321' }]);
     expect(listIds(searchEntries(entries, 'boite'))).toEqual(['dmc 310']);
   });
 });
 
 describe('the DMC table', () => {
-  it('has 489 distinct threads', () => {
+  test('has 489 distinct threads', () => {
     expect(new Set(listIds(listDmcEntries())).size).toBe(489);
   });
 
-  it('approximates a color from its last word', () => {
+  test('approximates a color from its last word', () => {
     expect(approximateRgb('Chalkboard black')).toBe(findDmcColor('dmc 310').rgb);
   });
 
-  it('has no color for an unknown word', () => {
+  test('has no color for an unknown word', () => {
     expect(approximateRgb('Natural')).toBeUndefined();
   });
 });

@@ -38,11 +38,11 @@ function describeShortages(chart, inventory, stitchesPerInch = 14) {
 }
 
 describe('requirements', () => {
-  it('counts only the stitches left', () => {
+  test('counts only the stitches left', () => {
     expect(getAmounts(buildChart(['baaa']), 2)).toEqual({ 'dmc 310': 4 });
   });
 
-  it.each([
+  test.each([
     ['HalfSlash', 1],
     ['QuarterTopLeft', 0.5],
     ['ThreeQuarterTopLeft', 1.5],
@@ -54,22 +54,22 @@ describe('requirements', () => {
     expect(getAmounts(chart)).toEqual({ 'dmc 310': expected });
   });
 
-  it('weighs backstitch by its length and its own strands', () => {
+  test('weighs backstitch by its length and its own strands', () => {
     const stitches = [{ shape: StitchShape.Line, thread: 'a', points: [0, 0, 7, 0] }];
     expect(getAmounts(buildChart(['.......'], { stitches }))).toEqual({ 'dmc 310': 3 });
   });
 
-  it('adds the parts of a blend to the solid threads', () => {
+  test('adds the parts of a blend to the solid threads', () => {
     const chart = buildChart(['abbb'], { threads: { b: { brand: 'Blend', blendParts: BLEND_PARTS } } });
     expect(getAmounts(chart)).toEqual({ 'dmc 310': 5, 'dmc 550': 3 });
   });
 
-  it('keeps threads without a code apart', () => {
+  test('keeps threads without a code apart', () => {
     const anonymous = { brand: '', code: '', name: '' };
     expect(getRequirements(buildChart(['ab'], { threads: { a: anonymous, b: anonymous } }))).toHaveLength(2);
   });
 
-  it('prefers the planned fabric to the pattern, and assumes 14 without either', () => {
+  test('prefers the planned fabric to the pattern, and assumes 14 without either', () => {
     const plan = { fabricCount: 32, threadsOver: 2 };
     expect([
       getStitchesPerInch(plan, 18),
@@ -80,7 +80,7 @@ describe('requirements', () => {
 });
 
 describe('shortages', () => {
-  it.each([
+  test.each([
     [1574, 14, 1],
     [1575, 14, 2],
     [1575, 18, 1],
@@ -89,15 +89,15 @@ describe('shortages', () => {
     expect(shortages).toEqual([`missing 310 ${expected}`]);
   });
 
-  it('takes half a skein as enough for a few stitches', () => {
+  test('takes half a skein as enough for a few stitches', () => {
     expect(describeShortages(buildCrosses(700), createInventory({ 310: 0.5 }))).toEqual([]);
   });
 
-  it('subtracts the stock before rounding up', () => {
+  test('subtracts the stock before rounding up', () => {
     expect(describeShortages(buildCrosses(2300), createInventory({ 310: 0.5 }))).toEqual(['low 310 1']);
   });
 
-  it('lists missing threads before those that run low', () => {
+  test('lists missing threads before those that run low', () => {
     const chart = buildChart([...Array(10).fill('a'.repeat(100)), 'b']);
     expect(describeShortages(chart, createInventory({ 310: 0.5, 666: 0 }))).toEqual([
       'missing 666 1',
@@ -105,18 +105,18 @@ describe('shortages', () => {
     ]);
   });
 
-  it('counts missing beads', () => {
+  test('counts missing beads', () => {
     const stitches = [BEAD_STITCH, { ...BEAD_STITCH, points: [1.5, 0.5] }];
     const chart = buildChart(['..'], { stitches, threads: { z: BEAD } });
     expect(describeShortages(chart, createInventory())).toEqual(['beads 02013 2']);
   });
 
-  it('omits beads that are in stock', () => {
+  test('omits beads that are in stock', () => {
     const chart = buildChart(['.'], { stitches: [BEAD_STITCH], threads: { z: BEAD } });
     expect(describeShortages(chart, createInventory({}, [BEAD]))).toEqual([]);
   });
 
-  it('formats one line per item for sharing', () => {
+  test('formats one line per item for sharing', () => {
     const shortages = listShortages(getRequirements(buildChart(['ab'])), 14, createInventory());
     expect(formatShoppingList('Robin', shortages, 14).split('\n')).toEqual([
       'Shopping list for Robin',
@@ -134,7 +134,7 @@ describe('ownership', () => {
   const blend = { brand: 'Blend', code: '310 + 550', blendParts: BLEND_PARTS, isBead: false };
   const bead = { brand: 'MH', code: '2013', blendParts: [], isBead: true };
 
-  it.each([
+  test.each([
     ['a thread however it is spelled', thread, createInventory({ 310: 0.5 }), true],
     ['a thread with no skeins left', thread, createInventory({ 310: 0 }), false],
     ['a blend with every part', blend, createInventory({ 310: 1, 550: 1 }), true],

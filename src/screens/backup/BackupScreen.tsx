@@ -65,10 +65,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>) {
         {status.kind === 'paused' && <RestorePurchasesRow />}
       </MenuGroup>
       <MenuGroup title="How it works">
-        <MenuRow
-          title="It runs by itself"
-          subtitle="Moments after you stitch, or as soon as you’re back online."
-        />
+        <MenuRow title="It runs by itself" subtitle="Within minutes, or as soon as you’re back online." />
         <MenuRow
           title="Every device keeps its stitches"
           subtitle="Work from your phone and your tablet is combined, never overwritten."

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, useDialog, useToast } from '@/components/common';
-import { FormScreen, StackHeader } from '@/components/layout';
+import { FormScreen, StackHeader, useDiscardGuard } from '@/components/layout';
 import { SPACING } from '@/constants/theme';
 import {
   DEFAULT_FABRIC_COUNT,
@@ -16,7 +16,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectReadOnlyProjectIds } from '@/store/entitlement';
-import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore, useDependencies } from '@/store/hooks';
 import { selectPattern, selectProjects, updateProject } from '@/store/records';
 import type { RootState } from '@/store/types';
 
@@ -44,6 +44,7 @@ function getInitialInput(state: RootState, project: Project | undefined): Calcul
 export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const { writeQueue } = useDependencies().storage;
   const dialog = useDialog();
   const toast = useToast();
   const haptics = useHaptics();
@@ -52,10 +53,12 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const readOnlyIds = useAppSelector(selectReadOnlyProjectIds);
   const project = projects.find(({ id }) => id === route.params?.projectId);
   const [input, setInput] = useState(() => getInitialInput(store.getState(), project));
+  const [savedInput, setSavedInput] = useState(input);
   const { plan, errors } = parseCalculatorInput(input);
 
   const candidates = project ? [project] : projects.filter(({ status }) => status === 'active');
   const targets = candidates.filter(({ id }) => !readOnlyIds.has(id));
+  useDiscardGuard(project !== undefined && targets.length > 0 && input !== savedInput);
 
   async function savePlan(calc: FabricPlan): Promise<void> {
     const target =
@@ -66,6 +69,9 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
       }));
     if (!target) return;
     dispatch(updateProject(target.id, { calc }));
+    setSavedInput(input);
+    // After a failed write, the bar above every screen says so.
+    if (!(await writeQueue.flush())) return;
     haptics.playSuccess();
     toast.show({ tone: 'success', message: `Saved to ${target.name}` });
   }

@@ -25,7 +25,7 @@ function getButton(name: string | RegExp) {
 }
 
 describe('browsing', () => {
-  it('shows a skeleton until the first page arrives', async () => {
+  test('shows a skeleton until the first page arrives', async () => {
     const app = await renderWithCatalog(ENTRIES);
     const releaseRequests = holdRequests(app, 'listEntries');
     await openCatalog(app);
@@ -36,7 +36,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('filters by the selected collection', async () => {
+  test('filters by the selected collection', async () => {
     const { user } = await renderCachedCatalog(ENTRIES);
 
     await user.press(getButton('Flowers'));
@@ -44,7 +44,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Tulip']);
   });
 
-  it('filters by the selected format', async () => {
+  test('filters by the selected format', async () => {
     const { user } = await renderCachedCatalog(ENTRIES);
 
     await user.press(getButton('Format'));
@@ -53,7 +53,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Fox']);
   });
 
-  it('opens a collection from its See all button', async () => {
+  test('opens a collection from its See all button', async () => {
     const { user } = await renderCachedCatalog([...ENTRIES, ...buildCatalogEntries(8)]);
 
     await user.press(getButton('See all: Flowers'));
@@ -61,7 +61,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Tulip']);
   });
 
-  it('lists the beginner patterns from the See all button of the easy row', async () => {
+  test('lists the beginner patterns from the See all button of the easy row', async () => {
     const heart = buildCatalogEntry('Heart', { difficulty: 'beginner' });
     const { user } = await renderCachedCatalog([heart, ...buildCatalogEntries(8)]);
 
@@ -70,7 +70,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Heart']);
   });
 
-  it('loads further pages at the end of the list', async () => {
+  test('loads further pages at the end of the list', async () => {
     const app = await renderWithCatalog(ENTRIES);
     app.api.server.catalog.pageSize = 1;
     // Without collections there is no snapshot, so every entry must come from the list's own pages.
@@ -81,7 +81,7 @@ describe('browsing', () => {
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('says so when the catalog is empty', async () => {
+  test('says so when the catalog is empty', async () => {
     await openCatalog(await renderWithCatalog([]));
 
     expect(await screen.findByText('No patterns here yet')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('pull to refresh', () => {
     return waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
   }
 
-  it('shows added and withdrawn entries', async () => {
+  test('shows added and withdrawn entries', async () => {
     const { api } = await renderCachedCatalog(ENTRIES);
     api.server.catalog.withdrawEntry('fox');
     seedCatalog(api, [buildCatalogEntry('Wren')]);
@@ -113,7 +113,7 @@ describe('pull to refresh', () => {
     await waitForCardTitles(['Robin', 'Tulip', 'Wren']);
   });
 
-  it('shows its indicator until the reply arrives', async () => {
+  test('shows its indicator until the reply arrives', async () => {
     const releaseRequests = holdRequests(await renderCachedCatalog(ENTRIES), 'listEntries');
 
     await pullToRefresh();
@@ -123,7 +123,7 @@ describe('pull to refresh', () => {
     await waitForIndicatorToStop();
   });
 
-  it('is followed by the next page if the end of the list was reached meanwhile', async () => {
+  test('is followed by the next page if the end of the list was reached meanwhile', async () => {
     const app = await renderWithCatalog(buildCatalogEntries(121));
     app.api.server.catalog.pageSize = 120;
     // Without a snapshot, only the list requests the second page.
@@ -140,7 +140,7 @@ describe('pull to refresh', () => {
     await waitFor(() => expect(listEntries.mock.calls.map(([query]) => query.page)).toEqual([1, 2]));
   });
 
-  it('keeps the entries when it fails', async () => {
+  test('keeps the entries when it fails', async () => {
     const { api } = await renderCachedCatalog(ENTRIES);
     api.connection.failure = 'offline';
 
@@ -153,7 +153,7 @@ describe('pull to refresh', () => {
 });
 
 describe('search', () => {
-  it('sends one request for a word that is typed without a pause', async () => {
+  test('sends one request for a word that is typed without a pause', async () => {
     const { api } = await renderCachedCatalog(ENTRIES);
     const listEntries = jest.spyOn(api.catalog, 'listEntries');
 
@@ -163,7 +163,7 @@ describe('search', () => {
     expect(listEntries.mock.calls.map(([query]) => query.q)).toEqual(['bird']);
   });
 
-  it('finds an entry that is not cached', async () => {
+  test('finds an entry that is not cached', async () => {
     const { api } = await renderCachedCatalog(ENTRIES);
     seedCatalog(api, [buildCatalogEntry('Wren')]);
 
@@ -172,7 +172,7 @@ describe('search', () => {
     await waitForCardTitles(['Wren']);
   });
 
-  it('returns from no matches to the whole catalog', async () => {
+  test('returns from no matches to the whole catalog', async () => {
     const { user } = await renderCachedCatalog(ENTRIES);
     typeSearch('zebra');
 

@@ -21,7 +21,6 @@ export function FilterControls({ heading, collections, facets, onChange }: Filte
   async function chooseFormat(): Promise<void> {
     const choice = await dialog.choose({
       title: 'File format',
-      message: 'Crosslet opens all three.',
       actions: FORMAT_CHOICES.map((value) => ({
         value,
         label: value === 'any' ? 'Any format' : value.toUpperCase(),

@@ -19,7 +19,7 @@ import { RETRY_INTERVAL_MS } from './queries/useAutomaticRetry';
 const ENTRIES = ['Robin', 'Fox', 'Tulip'].map((title) => buildCatalogEntry(title));
 
 describe('offline', () => {
-  it('acceptance 11: airplane mode shows the cached catalog with a banner, and Download is disabled', async () => {
+  test('acceptance 11: airplane mode shows the cached catalog with a banner, and Download is disabled', async () => {
     const app = await renderCachedCatalog(ENTRIES);
 
     await restartInAirplaneMode(app);
@@ -30,7 +30,7 @@ describe('offline', () => {
     expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
   });
 
-  it('shows the stored thumbnail of an entry that was never on screen', async () => {
+  test('shows the stored thumbnail of an entry that was never on screen', async () => {
     const app = await renderCachedCatalog([...buildCatalogEntries(100), buildCatalogEntry('Wren')]);
     expect(screen.queryByText('Wren')).not.toBeOnTheScreen();
     await restartInAirplaneMode(app);
@@ -42,7 +42,7 @@ describe('offline', () => {
     await waitFor(() => expect(JSON.stringify(thumbnail.props.source)).toContain('catalog-thumbnails/'));
   });
 
-  it('counts a failed request as offline although the device reports a connection', async () => {
+  test('counts a failed request as offline although the device reports a connection', async () => {
     const app = await renderCachedCatalog(ENTRIES);
     app.api.connection.failure = 'timeout';
 
@@ -52,7 +52,7 @@ describe('offline', () => {
     expect(listCardTitles()).toEqual(['Robin']);
   });
 
-  it('loads the catalog on reconnection after a first launch without a connection', async () => {
+  test('loads the catalog on reconnection after a first launch without a connection', async () => {
     const app = await renderWithCatalog(ENTRIES);
     await setAirplaneMode(app, true);
     await openCatalog(app);
@@ -63,7 +63,7 @@ describe('offline', () => {
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('keeps the cached entries after the first page on reconnection', async () => {
+  test('keeps the cached entries after the first page on reconnection', async () => {
     const app = await renderCachedCatalog(ENTRIES);
     await restartInAirplaneMode(app);
     await screen.findByText('You’re offline');
@@ -79,7 +79,7 @@ describe('offline', () => {
     expect(listCardTitles()).toEqual(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('removes the banner on reconnection', async () => {
+  test('removes the banner on reconnection', async () => {
     const app = await renderCachedCatalog(ENTRIES);
     await restartInAirplaneMode(app);
     await screen.findByText('You’re offline');
@@ -100,7 +100,7 @@ describe('a server error', () => {
     return app;
   }
 
-  it('is retried by the Try again button', async () => {
+  test('is retried by the Try again button', async () => {
     const { user } = await renderFailedCatalog();
 
     await user.press(screen.getByRole('button', { name: 'Try again' }));
@@ -109,7 +109,7 @@ describe('a server error', () => {
     expect(await screen.findByRole('button', { name: 'Animals' })).toBeOnTheScreen();
   });
 
-  it('is retried automatically after an interval', async () => {
+  test('is retried automatically after an interval', async () => {
     const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
     await renderFailedCatalog();
 
@@ -119,7 +119,7 @@ describe('a server error', () => {
     await waitForCardTitles(['Robin', 'Fox', 'Tulip']);
   });
 
-  it('leaves the cached entries on screen, below a warning', async () => {
+  test('leaves the cached entries on screen, below a warning', async () => {
     const { api } = await renderCachedCatalog(ENTRIES);
     api.connection.failure = 'server_error';
 

@@ -3,11 +3,11 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, Text } from '@/components/common';
-import { useIsCompactHeight } from '@/components/layout';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { formatGoalAmount, getAmount, type DayTotal } from '@/domain/goals';
 import type { Goal } from '@/domain/records';
 import { formatCount } from '@/domain/text';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 

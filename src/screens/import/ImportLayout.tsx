@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScrollScreen, StackHeader, useIsCompactHeight } from '@/components/layout';
+import { ScrollScreen, StackHeader } from '@/components/layout';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 interface ImportLayoutProps {
   fileName: string | undefined;

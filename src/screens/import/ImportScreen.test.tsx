@@ -59,7 +59,7 @@ function renderAppAtFreeLimit() {
 }
 
 describe('a valid file', () => {
-  it('acceptance 2: a 40 × 40 OXS file opens at 0% with every thread and its stitch count in the legend', async () => {
+  test('acceptance 2: a 40 × 40 OXS file opens at 0% with every thread and its stitch count in the legend', async () => {
     const app = await renderApp();
     const rows = Array(40).fill('a'.repeat(25) + 'b'.repeat(10) + 'c'.repeat(5));
     await pickFile(app, createExternalFile('stripes.oxs', await writeChart(buildChart(rows))), 'Import');
@@ -73,7 +73,7 @@ describe('a valid file', () => {
     expect(screen.getByRole('button', { name: /DMC 797.*200 of 200/ })).toBeOnTheScreen();
   });
 
-  it('is listed on going back from the viewer', async () => {
+  test('is listed on going back from the viewer', async () => {
     const app = await renderApp();
     await pickFile(app, await createChartFile());
     await findViewer();
@@ -83,7 +83,7 @@ describe('a valid file', () => {
     expect(await screen.findByRole('button', { name: /^Robin, 0% done/ })).toBeOnTheScreen();
   });
 
-  it('is released after the import', async () => {
+  test('is released after the import', async () => {
     const app = await renderApp();
     const file = await createChartFile();
 
@@ -93,7 +93,7 @@ describe('a valid file', () => {
     expect(file.isReleased).toBe(true);
   });
 
-  it('closes the chart that was open when it is opened with the app', async () => {
+  test('closes the chart that was open when it is opened with the app', async () => {
     const app = await renderApp({ seed: (runtime) => seedProject(runtime, chart, { name: 'Owl' }) });
     const file = await createChartFile();
     await pressButton(app, /^Owl,/);
@@ -106,7 +106,7 @@ describe('a valid file', () => {
     expect(await screen.findByText('Two on the go')).toBeOnTheScreen();
   });
 
-  it('imports when it launches the app', async () => {
+  test('imports when it launches the app', async () => {
     const services = createTestServices();
     services.externalFiles.launchFile = await createChartFile();
 
@@ -116,7 +116,7 @@ describe('a valid file', () => {
     expect(listProjectNames(app)).toEqual(['Robin']);
   });
 
-  it('imports when it is opened while another tab is showing', async () => {
+  test('imports when it is opened while another tab is showing', async () => {
     const app = await renderApp();
     const file = await createChartFile();
     await app.user.press(screen.getByRole('tab', { name: 'More' }));
@@ -129,7 +129,7 @@ describe('a valid file', () => {
 });
 
 describe('an unreadable file', () => {
-  it('acceptance 3: a corrupt XSD file shows an error and creates no project', async () => {
+  test('acceptance 3: a corrupt XSD file shows an error and creates no project', async () => {
     const app = await renderApp();
     const bytes = buildXsd({ width: 2, height: 1, cells: [0, 0] }).slice(0, 900);
 
@@ -141,7 +141,7 @@ describe('an unreadable file', () => {
     expect(app.services.files.entries.size).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['robin.oxs', '', /is empty/],
     ['robin.oxs', '<chart><properties chartwidth="2"', /cut short/],
     ['robin.xsd', '%PDF-1.7', /This is a PDF/],
@@ -156,7 +156,7 @@ describe('an unreadable file', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  it('is refused without being read if it is over the size limit', async () => {
+  test('is refused without being read if it is over the size limit', async () => {
     const app = await renderApp();
     const file = await createChartFile({ size: MAX_FILE_BYTES + 1 });
 
@@ -166,7 +166,7 @@ describe('an unreadable file', () => {
     expect(file.isRead).toBe(false);
   });
 
-  it('is released when another file is chosen', async () => {
+  test('is released when another file is chosen', async () => {
     const app = await renderApp();
     const file = createExternalFile('robin.zip', 'PK');
     await pickFile(app, file);
@@ -179,7 +179,7 @@ describe('an unreadable file', () => {
 });
 
 describe('a retry', () => {
-  it('opens the picker again after it was denied access', async () => {
+  test('opens the picker again after it was denied access', async () => {
     const app = await renderApp();
     await pickFile(app, new Error('EACCES'));
     expect(await screen.findByText(/Access to the file was denied/)).toBeOnTheScreen();
@@ -189,7 +189,7 @@ describe('a retry', () => {
     expect(await findViewer()).toBeOnTheScreen();
   });
 
-  it('reads the file again after reading was denied', async () => {
+  test('reads the file again after reading was denied', async () => {
     const app = await renderApp();
     const readBytes = jest
       .fn()
@@ -202,7 +202,7 @@ describe('a retry', () => {
     expect(await findViewer()).toBeOnTheScreen();
   });
 
-  it('saves the project once a full disk has space', async () => {
+  test('saves the project once a full disk has space', async () => {
     const app = await renderApp();
     app.services.disk.isFull = true;
     await pickFile(app, await createChartFile());
@@ -217,7 +217,7 @@ describe('a retry', () => {
 });
 
 describe('cancelling', () => {
-  it('the picker stays on the Projects tab', async () => {
+  test('the picker stays on the Projects tab', async () => {
     const app = await renderApp();
 
     await pickFile(app, null);
@@ -225,7 +225,7 @@ describe('cancelling', () => {
     expect(screen.getByText('Import a pattern or browse free ones')).toBeOnTheScreen();
   });
 
-  it('while the file is read stores nothing and releases the file', async () => {
+  test('while the file is read stores nothing and releases the file', async () => {
     const app = await renderApp();
     const bytes = await writeChart();
     let finishReading = () => {};
@@ -240,7 +240,7 @@ describe('cancelling', () => {
     expect([listProjectNames(app), app.services.files.entries.size]).toEqual([[], 0]);
   });
 
-  it('at the omissions notice stores nothing', async () => {
+  test('at the omissions notice stores nothing', async () => {
     const app = await renderApp();
     await pickFile(app, await createFileWithOmissions());
     await screen.findByText('1 stitch was left out');
@@ -251,7 +251,7 @@ describe('cancelling', () => {
   });
 });
 
-it('says what was left out before the viewer opens', async () => {
+test('says what was left out before the viewer opens', async () => {
   const app = await renderApp();
   await pickFile(app, await createFileWithOmissions());
   expect(await screen.findByText('In a thread that the chart does not list')).toBeOnTheScreen();
@@ -262,7 +262,7 @@ it('says what was left out before the viewer opens', async () => {
 });
 
 describe('the same file twice', () => {
-  it.each([
+  test.each([
     ['Open existing project', ['Robin']],
     ['Start another', ['Robin', 'Robin (2)']],
   ])('with the answer %j leaves the projects %j', async (answer, expected) => {
@@ -278,7 +278,7 @@ describe('the same file twice', () => {
 });
 
 describe('at the free limit', () => {
-  it('acceptance 10: a third import opens the Paywall and succeeds after a purchase', async () => {
+  test('acceptance 10: a third import opens the Paywall and succeeds after a purchase', async () => {
     const app = await renderAppAtFreeLimit();
     await pickFile(app, await createChartFile());
     expect(await screen.findByText('Stitch without limits')).toBeOnTheScreen();
@@ -290,7 +290,7 @@ describe('at the free limit', () => {
     expect(app.services.externalFiles.pickCount).toBe(1);
   });
 
-  it('closing the Paywall imports nothing and says why', async () => {
+  test('closing the Paywall imports nothing and says why', async () => {
     const app = await renderAppAtFreeLimit();
     await pickFile(app, await createChartFile());
     await screen.findByText('Stitch without limits');
@@ -301,7 +301,7 @@ describe('at the free limit', () => {
     expect(listProjectNames(app)).toEqual(['Owl', 'Tulips']);
   });
 
-  it('an unreadable file shows its error instead of the Paywall', async () => {
+  test('an unreadable file shows its error instead of the Paywall', async () => {
     const app = await renderAppAtFreeLimit();
 
     await pickFile(app, createExternalFile('robin.oxs', 'not a chart'));

@@ -3,11 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { ProjectThumbnail } from '@/chart/picture';
 import { Banner, Button, Card, EmptyState, MenuGroup, MenuRow, ProgressBar, Text } from '@/components/common';
-import { useIsCompactHeight } from '@/components/layout';
 import { describeLastActivity } from '@/domain/projects';
 import { getPercentDone } from '@/domain/projectStatus';
 import { formatQuantity } from '@/domain/text';
 import { useImportPattern } from '@/hooks/useImportPattern';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';

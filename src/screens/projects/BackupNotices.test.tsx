@@ -11,7 +11,7 @@ async function renderExpiredSession() {
   return app;
 }
 
-it('shows a running restore in place of the empty state', async () => {
+test('shows a running restore in place of the empty state', async () => {
   const { api, runtime } = await renderApp();
   const oldDevice = await startSyncedDevice(api.server);
   await oldDevice.addProject('Robin');
@@ -30,7 +30,7 @@ it('shows a running restore in place of the empty state', async () => {
   expect(await screen.findByRole('button', { name: /^Robin,/ })).toBeOnTheScreen();
 });
 
-it('offers to sign in again after the session has expired', async () => {
+test('offers to sign in again after the session has expired', async () => {
   const { user } = await renderExpiredSession();
 
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
@@ -38,7 +38,7 @@ it('offers to sign in again after the session has expired', async () => {
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
 
-it('hides the notice of an expired session when it is dismissed', async () => {
+test('hides the notice of an expired session when it is dismissed', async () => {
   const { user } = await renderExpiredSession();
 
   await user.press(screen.getByRole('button', { name: 'Dismiss' }));

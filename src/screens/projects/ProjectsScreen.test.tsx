@@ -34,7 +34,7 @@ async function chooseCommand({ user }: RenderedApp, projectName: string, command
   await user.press(await screen.findByRole('button', { name: command }));
 }
 
-it('acceptance 1: a fresh install shows the empty state with Import and Free patterns buttons', async () => {
+test('acceptance 1: a fresh install shows the empty state with Import and Free patterns buttons', async () => {
   await renderApp();
 
   expect(screen.getByText('Import a pattern or browse free ones')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ it('acceptance 1: a fresh install shows the empty state with Import and Free pat
   expect(getButton('Free patterns')).toBeOnTheScreen();
 });
 
-it('opens the Patterns tab from the Free patterns button', async () => {
+test('opens the Patterns tab from the Free patterns button', async () => {
   const { user } = await renderApp();
 
   await user.press(getButton('Free patterns'));
@@ -51,13 +51,13 @@ it('opens the Patterns tab from the Free patterns button', async () => {
 });
 
 describe('the list', () => {
-  it('shows a percentage rounded down, the counts and the last stitched day', async () => {
+  test('shows a percentage rounded down, the counts and the last stitched day', async () => {
     await renderProjects([{ name: 'Robin', doneCount: 2, lastStitchedAt: Date.now() }]);
 
     expect(getButton(/^Robin,/)).toHaveTextContent(/66%.*Stitched today.*2 of 3/);
   });
 
-  it('offers to continue the most recently stitched project', async () => {
+  test('offers to continue the most recently stitched project', async () => {
     await renderProjects([
       { name: 'Robin', doneCount: 1, lastStitchedAt: 2000 },
       { name: 'Tulips', doneCount: 1, lastStitchedAt: 1000 },
@@ -66,7 +66,7 @@ describe('the list', () => {
     expect(getButton(/Continue stitching/)).toHaveAccessibleName(/^Robin,/);
   });
 
-  it('shows only finished projects under Completed', async () => {
+  test('shows only finished projects under Completed', async () => {
     const { user } = await renderProjects([
       { name: 'Robin', doneCount: 3 },
       { name: 'Tulips', status: 'archived' },
@@ -77,7 +77,7 @@ describe('the list', () => {
     expect(listCardNames()).toEqual(['Robin']);
   });
 
-  it('says how to archive while nothing is archived', async () => {
+  test('says how to archive while nothing is archived', async () => {
     const { user } = await renderProjects([{ name: 'Robin' }]);
 
     await user.press(getButton('Archived'));
@@ -85,7 +85,7 @@ describe('the list', () => {
     expect(screen.getByText('Nothing archived')).toBeOnTheScreen();
   });
 
-  it('searches projects of every status', async () => {
+  test('searches projects of every status', async () => {
     const { user } = await renderProjects([{ name: 'Robin' }, { name: 'Red Tulips', status: 'archived' }]);
 
     await user.type(screen.getByLabelText('Search your projects'), 'tul');
@@ -93,7 +93,7 @@ describe('the list', () => {
     expect(listCardNames()).toEqual(['Red Tulips']);
   });
 
-  it('returns to all projects from a search without results', async () => {
+  test('returns to all projects from a search without results', async () => {
     const { user } = await renderProjects([{ name: 'Robin' }]);
     await user.type(screen.getByLabelText('Search your projects'), 'owl');
 
@@ -102,7 +102,7 @@ describe('the list', () => {
     expect(listCardNames()).toEqual(['Robin']);
   });
 
-  it('marks the projects above the free limit as read-only', async () => {
+  test('marks the projects above the free limit as read-only', async () => {
     const projects = ['Owl', 'Robin', 'Tulips'].map((name, index) => ({ name, lastStitchedAt: index }));
     await renderProjects(projects, { isPremium: false });
 
@@ -111,7 +111,7 @@ describe('the list', () => {
 });
 
 describe('the menu', () => {
-  it('opens on a long press', async () => {
+  test('opens on a long press', async () => {
     const { user } = await renderProjects([{ name: 'Robin' }]);
 
     await user.longPress(getButton(/^Robin,/));
@@ -119,7 +119,7 @@ describe('the menu', () => {
     expect(await screen.findByRole('button', { name: 'Rename' })).toBeOnTheScreen();
   });
 
-  it('renames a project', async () => {
+  test('renames a project', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
     await chooseCommand(app, 'Robin', 'Rename');
 
@@ -129,7 +129,7 @@ describe('the menu', () => {
     expect(listCardNames()).toEqual(['Winter robin']);
   });
 
-  it('refuses an empty name', async () => {
+  test('refuses an empty name', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
     await chooseCommand(app, 'Robin', 'Rename');
 
@@ -139,7 +139,7 @@ describe('the menu', () => {
     expect(screen.getByText('Give the project a name.')).toBeOnTheScreen();
   });
 
-  it('archives a project', async () => {
+  test('archives a project', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
 
     await chooseCommand(app, 'Robin', 'Archive');
@@ -147,7 +147,7 @@ describe('the menu', () => {
     expect(getButton('Archived 1')).toBeOnTheScreen();
   });
 
-  it('unarchives a project', async () => {
+  test('unarchives a project', async () => {
     const app = await renderProjects([{ name: 'Robin', status: 'archived' }]);
     await app.user.press(getButton('Archived 1'));
 
@@ -156,7 +156,7 @@ describe('the menu', () => {
     expect(getButton('Active 1')).toBeOnTheScreen();
   });
 
-  it('deletes a project after a confirmation', async () => {
+  test('deletes a project after a confirmation', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
     await chooseCommand(app, 'Robin', 'Delete');
 
@@ -165,7 +165,7 @@ describe('the menu', () => {
     expect(await screen.findByText('Import a pattern or browse free ones')).toBeOnTheScreen();
   });
 
-  it('keeps a project whose deletion is cancelled', async () => {
+  test('keeps a project whose deletion is cancelled', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
     await chooseCommand(app, 'Robin', 'Delete');
 
@@ -174,7 +174,7 @@ describe('the menu', () => {
     expect(listCardNames()).toEqual(['Robin']);
   });
 
-  it("opens the fabric calculator with the chart's size", async () => {
+  test("opens the fabric calculator with the chart's size", async () => {
     const app = await renderProjects([{ name: 'Robin' }], { projectChart: buildChart(['a'.repeat(37)]) });
 
     await chooseCommand(app, 'Robin', 'Fabric calculator');
@@ -182,7 +182,7 @@ describe('the menu', () => {
     expect(await screen.findByDisplayValue('37')).toBeOnTheScreen();
   });
 
-  it('exports an OXS file that holds the progress', async () => {
+  test('exports an OXS file that holds the progress', async () => {
     const app = await renderProjects([{ name: 'Robin', doneIndices: [0, 2] }]);
 
     await chooseCommand(app, 'Robin', 'Export as OXS');
@@ -192,7 +192,7 @@ describe('the menu', () => {
     expect([...(await readPattern({ fileName: name, bytes })).doneMask]).toEqual([0b101]);
   });
 
-  it('says what OXS cannot hold before it exports', async () => {
+  test('says what OXS cannot hold before it exports', async () => {
     const stitches = [{ shape: StitchShape.Line, thread: 'a', points: [0, 0, 1, 1, 2, 0] }];
     const app = await renderProjects([{ name: 'Robin' }], { projectChart: buildChart(['aa'], { stitches }) });
 
@@ -201,7 +201,7 @@ describe('the menu', () => {
     expect(await screen.findByText(/^1 special stitch will show as separate backstitches/)).toBeOnTheScreen();
   });
 
-  it('shares a picture named after the project', async () => {
+  test('shares a picture named after the project', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
 
     await chooseCommand(app, 'Robin', 'Share a picture');
@@ -209,7 +209,7 @@ describe('the menu', () => {
     await waitFor(() => expect(app.services.sharing.sharedFiles).toMatchObject([{ name: 'Robin.png' }]));
   });
 
-  it('reports a share that fails', async () => {
+  test('reports a share that fails', async () => {
     const app = await renderProjects([{ name: 'Robin' }]);
     app.services.sharing.isAvailable = false;
 

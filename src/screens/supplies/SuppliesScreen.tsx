@@ -20,9 +20,9 @@ export function SuppliesScreen({ route, navigation }: TabScreenProps<'Supplies'>
 
   // The route holds the filter, so that another screen can open this one on a project's needs.
   const neededForProjectId = route.params?.neededForProjectId;
-  const [previousProjectId, setPreviousProjectId] = useState(neededForProjectId);
-  if (neededForProjectId !== previousProjectId) {
-    setPreviousProjectId(neededForProjectId);
+  const [previousParams, setPreviousParams] = useState(route.params);
+  if (route.params !== previousParams) {
+    setPreviousParams(route.params);
     setQuery('');
     if (neededForProjectId) setCollection('threads');
   }

@@ -20,25 +20,34 @@ async function openNeeds({ chart = CHART, skeinsByCode = {}, doneCount = 0 } = {
 }
 
 describe('needed for a project', () => {
-  it('lists missing threads and then those that run low', async () => {
+  test('lists missing threads and then those that run low', async () => {
     await openNeeds({ skeinsByCode: { 310: 0.5 } });
     const labels = screen.getAllByRole('button', { name: /^DMC/ }).map((row) => row.props.accessibilityLabel);
     expect(labels).toEqual(['DMC 666 · Bright Red · Buy 1 skein', 'DMC 310 · Black · Have ½, buy 1 more']);
   });
 
-  it('needs nothing when the stock covers the stitches left', async () => {
+  test('needs nothing when the stock covers the stitches left', async () => {
     await openNeeds({ skeinsByCode: { 310: 0.5, 666: 1 }, doneCount: 1500 });
     expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
   });
 
-  it('records a purchase in one tap', async () => {
+  test('records a purchase in one tap', async () => {
     const app = await openNeeds();
     await pressButton('Bought 2 skeins of DMC 310');
     expect(getRecords(app).threads['dmc 310']).toMatchObject({ name: 'Black', skeinsOwned: 2 });
     expect(screen.getByText('Needed for Robin · 1')).toBeOnTheScreen();
   });
 
-  it('reverts "Bought all" on undo', async () => {
+  test('ignores the second half of a double tap on Bought', async () => {
+    const app = await openNeeds();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await pressButton('Bought 2 skeins of DMC 310');
+    await pressButton('Bought 1 skein of DMC 666');
+    clock.mockRestore();
+    expect(Object.keys(getRecords(app).threads)).toEqual(['dmc 310']);
+  });
+
+  test('reverts "Bought all" on undo', async () => {
     const app = await openNeeds({ skeinsByCode: { 310: 0.5 } });
     await pressButton('Bought all');
     expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
@@ -46,7 +55,7 @@ describe('needed for a project', () => {
     expect(Object.values(getRecords(app).threads)).toMatchObject([{ code: '310', skeinsOwned: 0.5 }]);
   });
 
-  it('records bought beads in the bead organizer', async () => {
+  test('records bought beads in the bead organizer', async () => {
     const chart = buildChart(['.'], {
       stitches: [{ shape: StitchShape.Bead, thread: 'z', points: [0.5, 0.5] }],
       threads: { z: { brand: 'Mill Hill', code: '02013' } },
@@ -56,7 +65,7 @@ describe('needed for a project', () => {
     expect(Object.values(getRecords(app).beads)).toMatchObject([{ code: '02013', packs: 1 }]);
   });
 
-  it('completes a purchase above the free limit after the Paywall', async () => {
+  test('completes a purchase above the free limit after the Paywall', async () => {
     const skeinsByCode = Object.fromEntries(Array.from({ length: 30 }, (_, index) => [index + 1, 1]));
     await openNeeds({ skeinsByCode });
     await pressButton('Bought all');
@@ -64,26 +73,26 @@ describe('needed for a project', () => {
     expect(await screen.findByText('Nothing to buy')).toBeOnTheScreen();
   });
 
-  it('opens a prefilled form from a missing thread', async () => {
+  test('opens a prefilled form from a missing thread', async () => {
     await openNeeds();
     await pressButton(/^DMC 666/);
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Bright Red');
   });
 
-  it('does not read the chart again after a change of stock', async () => {
+  test('does not read the chart again after a change of stock', async () => {
     const app = await openNeeds();
     const readCount = app.services.files.readPaths.length;
     await pressButton('Bought 2 skeins of DMC 310');
     expect(app.services.files.readPaths).toHaveLength(readCount);
   });
 
-  it('shares the list as text', async () => {
+  test('shares the list as text', async () => {
     const app = await openNeeds();
     await pressButton('Share list');
     expect(app.services.sharing.sharedTexts).toEqual([expect.stringContaining('DMC 310 Black: 2 skeins')]);
   });
 
-  it('switches to a project found in the chooser', async () => {
+  test('switches to a project found in the chooser', async () => {
     await openSupplies(async (runtime) => {
       await seedProject(runtime, CHART, { name: 'Robin', lastStitchedAt: 1 });
       await seedProject(runtime, buildChart(['c']), { name: 'Lotus' });
@@ -97,7 +106,7 @@ describe('needed for a project', () => {
     expect(await screen.findByText('DMC 797')).toBeOnTheScreen();
   });
 
-  it('offers to try again when the chart cannot be read', async () => {
+  test('offers to try again when the chart cannot be read', async () => {
     const app = await renderApp({ seed: (runtime) => seedProject(runtime, CHART, { name: 'Robin' }) });
     app.services.disk.isReadable = false;
     await app.user.press(screen.getByRole('tab', { name: 'Supplies' }));

@@ -33,7 +33,7 @@ async function openFabricForm() {
 }
 
 describe('adding a thread', () => {
-  it('acceptance 8: adding DMC 310 again shows a duplicate prompt and makes no second record', async () => {
+  test('acceptance 8: adding DMC 310 again shows a duplicate prompt and makes no second record', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
     const threads = getRecords(app).threads;
     await submitThread('310');
@@ -41,7 +41,7 @@ describe('adding a thread', () => {
     expect(getRecords(app).threads).toEqual(threads);
   });
 
-  it('opens the existing thread from the duplicate prompt, however the code was typed', async () => {
+  test('opens the existing thread from the duplicate prompt, however the code was typed', async () => {
     await openSupplies((runtime) => seedThreads(runtime, { Blanc: 2.5 }));
     await submitThread(' dmc WHITE');
     await pressButton('Edit existing');
@@ -49,7 +49,7 @@ describe('adding a thread', () => {
     expect(screen.getByLabelText('Skeins')).toHaveDisplayValue('2.5');
   });
 
-  it('fills in a DMC code and keeps the thread after a restart', async () => {
+  test('fills in a DMC code and keeps the thread after a restart', async () => {
     const app = await openSupplies();
     await submitThread('0699');
     await app.restart();
@@ -60,7 +60,7 @@ describe('adding a thread', () => {
     });
   });
 
-  it('suggests DMC colours for part of a name', async () => {
+  test('suggests DMC colours for part of a name', async () => {
     await openSupplies();
     await pressButton('Add a thread');
     await typeInto('Number', 'coral li');
@@ -68,7 +68,7 @@ describe('adding a thread', () => {
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('352');
   });
 
-  it('shows a negative quantity at its field and keeps the text', async () => {
+  test('shows a negative quantity at its field and keeps the text', async () => {
     const app = await openSupplies();
     await pressButton('Add a thread');
     await typeInto('Number', '310');
@@ -79,7 +79,7 @@ describe('adding a thread', () => {
     expect(getRecords(app).threads).toEqual({});
   });
 
-  it('asks before discarding typed text', async () => {
+  test('asks before discarding typed text', async () => {
     await openSupplies();
     await pressButton('Add a thread');
     await typeInto('Number', '310');
@@ -89,26 +89,26 @@ describe('adding a thread', () => {
 });
 
 describe('the thread list', () => {
-  it('steps by half a skein', async () => {
+  test('steps by half a skein', async () => {
     await openSupplies((runtime) => seedThreads(runtime, { 310: 1 }));
     await pressButton('Increase skeins of DMC 310');
     expect(screen.getByText('1 thread · 1½ skeins')).toBeOnTheScreen();
   });
 
-  it('shows only the threads that match a search', async () => {
+  test('shows only the threads that match a search', async () => {
     await openSupplies((runtime) => seedThreads(runtime, { 310: 1, 321: 1 }));
     await typeInto('Search by number or name', ' BLACK');
     expect(screen.getByText('DMC 310')).toBeOnTheScreen();
     expect(screen.queryByText('DMC 321')).not.toBeOnTheScreen();
   });
 
-  it('says when a search finds nothing', async () => {
+  test('says when a search finds nothing', async () => {
     await openSupplies((runtime) => seedThreads(runtime, { 310: 1 }));
     await typeInto('Search by number or name', 'tartan');
     expect(screen.getByText('No threads found')).toBeOnTheScreen();
   });
 
-  it('replaces the record when its code is edited', async () => {
+  test('replaces the record when its code is edited', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
     await pressButton(/^DMC 310/);
     await typeInto('Number', '321');
@@ -118,7 +118,7 @@ describe('the thread list', () => {
     ]);
   });
 
-  it('deletes a thread by its accessibility action and restores it on undo', async () => {
+  test('deletes a thread by its accessibility action and restores it on undo', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
     const { createdAt } = getRecords(app).threads['dmc 310'];
     const row = screen.getByRole('button', { name: /^DMC 310/ });
@@ -137,7 +137,7 @@ describe('a change that syncs meanwhile', () => {
     await act(() => app.runtime.store.dispatch(saveRecords([putRecord(collection, record)])));
   }
 
-  it('survives the save of another field', async () => {
+  test('survives the save of another field', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
     await pressButton(/^DMC 310/);
     await typeInto('Notes', 'Box 4');
@@ -146,7 +146,7 @@ describe('a change that syncs meanwhile', () => {
     expect(getRecords(app).threads['dmc 310']).toMatchObject({ notes: 'Box 4', skeinsOwned: 5 });
   });
 
-  it('survives in a fabric whose size the form shows rounded', async () => {
+  test('survives in a fabric whose size the form shows rounded', async () => {
     const app = await openFabricForm();
     await typeInto('Pieces', '2');
     await syncFields(app, 'fabrics', 'linen', { widthCm: 30 });
@@ -154,7 +154,7 @@ describe('a change that syncs meanwhile', () => {
     expect(getRecords(app).fabrics.linen).toMatchObject({ quantity: 2, widthCm: 30 });
   });
 
-  it('survives an undo, which says so', async () => {
+  test('survives an undo, which says so', async () => {
     const app = await openSupplies();
     await submitThread('310');
     await syncFields(app, 'threads', 'dmc 310', { skeinsOwned: 5 });
@@ -163,7 +163,7 @@ describe('a change that syncs meanwhile', () => {
     expect(screen.getByText('Changes made since then were kept')).toBeOnTheScreen();
   });
 
-  it('gives the duplicate prompt if it adds the thread while the Paywall is open', async () => {
+  test('gives the duplicate prompt if it adds the thread while the Paywall is open', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, listCodes(30)));
     await submitThread('310');
     await act(() => seedThreads(app.runtime, { 310: 5 }));
@@ -173,21 +173,21 @@ describe('a change that syncs meanwhile', () => {
 });
 
 describe('the free limit', () => {
-  it('opens the Paywall for a 31st thread and saves nothing', async () => {
+  test('opens the Paywall for a 31st thread and saves nothing', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, listCodes(30)));
     await submitThread('310');
     expect(await screen.findByText('Stitch without limits')).toBeOnTheScreen();
     expect(getRecords(app).threads['dmc 310']).toBeUndefined();
   });
 
-  it('completes the save after a purchase', async () => {
+  test('completes the save after a purchase', async () => {
     await openSupplies((runtime) => seedThreads(runtime, listCodes(30)));
     await submitThread('310');
     await pressButton(/^Buy for/);
     expect(await screen.findByText('31 threads · 31 skeins')).toBeOnTheScreen();
   });
 
-  it('shows a thread above the limit as read-only, and lets it be deleted', async () => {
+  test('shows a thread above the limit as read-only, and lets it be deleted', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { ...listCodes(30), B5200: 1 }));
     expect(screen.queryByLabelText('Increase skeins of DMC B5200')).not.toBeOnTheScreen();
     await pressButton(/^DMC B5200/);
@@ -198,7 +198,7 @@ describe('the free limit', () => {
 });
 
 describe('adding many threads', () => {
-  it('adds the ticked colours', async () => {
+  test('adds the ticked colours', async () => {
     const app = await openSupplies();
     await pressButton('Add many at once');
     await app.user.press(await screen.findByRole('checkbox', { name: /^DMC B5200/ }));
@@ -207,7 +207,7 @@ describe('adding many threads', () => {
     expect(Object.keys(getRecords(app).threads)).toEqual(['dmc b5200', 'dmc ecru']);
   });
 
-  it('adds a pasted list to the stock and names what it left out', async () => {
+  test('adds a pasted list to the stock and names what it left out', async () => {
     const app = await openSupplies((runtime) => seedThreads(runtime, { 310: 2 }));
     await pressButton('Add a thread');
     await pressButton('Add many');
@@ -220,7 +220,7 @@ describe('adding many threads', () => {
 });
 
 describe('fabrics and beads', () => {
-  it('lists a fabric typed with a decimal comma', async () => {
+  test('lists a fabric typed with a decimal comma', async () => {
     const app = await openSupplies();
     await app.user.press(screen.getByRole('radio', { name: 'Fabrics' }));
     await pressButton('Add a fabric');
@@ -230,14 +230,14 @@ describe('fabrics and beads', () => {
     expect(await screen.findByText('18 × 21.5 in')).toBeOnTheScreen();
   });
 
-  it('keeps the stored size of a fabric that is opened and saved in inches', async () => {
+  test('keeps the stored size of a fabric that is opened and saved in inches', async () => {
     const app = await openFabricForm();
     await typeInto('Pieces', '2');
     await pressButton('Save');
     expect(getRecords(app).fabrics.linen).toMatchObject({ ...FABRIC, quantity: 2 });
   });
 
-  it('lists added beads with their packs and weight', async () => {
+  test('lists added beads with their packs and weight', async () => {
     const app = await openSupplies();
     await app.user.press(screen.getByRole('radio', { name: 'Beads' }));
     await pressButton('Add beads');

@@ -26,7 +26,7 @@ function setUpCatalog(entries: CatalogEntryDetail[] = []) {
 }
 
 describe('the snapshot', () => {
-  it('holds only the first pages of a large catalog', async () => {
+  test('holds only the first pages of a large catalog', async () => {
     const { api, dispatch } = setUpCatalog(buildCatalogEntries(1000));
 
     await dispatch(refreshSnapshot());
@@ -35,7 +35,7 @@ describe('the snapshot', () => {
     expect(snapshot?.entries).toHaveLength(MAX_CACHED_PAGE_COUNT * api.server.catalog.pageSize);
   });
 
-  it('stays as it was when a later page fails', async () => {
+  test('stays as it was when a later page fails', async () => {
     const { api, dispatch } = setUpCatalog(buildCatalogEntries(2));
     const previousSnapshot = await dispatch(refreshSnapshot());
     seedCatalog(api, buildCatalogEntries(30));
@@ -50,7 +50,7 @@ describe('the snapshot', () => {
     expect(await dispatch(readCachedSnapshot())).toEqual(previousSnapshot);
   });
 
-  it('omits an entry whose text is too long to store', async () => {
+  test('omits an entry whose text is too long to store', async () => {
     const longEntry = buildCatalogEntry('Long', { description: 'a'.repeat(3_000_000) });
     const { dispatch } = setUpCatalog([longEntry, buildCatalogEntry('Robin')]);
 
@@ -59,7 +59,7 @@ describe('the snapshot', () => {
     expect(entries.map((entry) => entry.id)).toEqual(['robin']);
   });
 
-  it('counts as missing when the stored value is invalid', async () => {
+  test('counts as missing when the stored value is invalid', async () => {
     const { services, dispatch } = setUpCatalog();
     services.keyValueStore.entries.set('catalog/snapshot', '{"version":1,"value":{"entries":[{}]}}');
 
@@ -67,7 +67,7 @@ describe('the snapshot', () => {
   });
 });
 
-it('evicts the least recently fetched detail when the cache is full', async () => {
+test('evicts the least recently fetched detail when the cache is full', async () => {
   const description = 'a'.repeat(100_000);
   const { dispatch } = setUpCatalog(
     ['a', 'b', 'c'].map((title) => buildCatalogEntry(title, { description })),
@@ -80,7 +80,7 @@ it('evicts the least recently fetched detail when the cache is full', async () =
 });
 
 describe('thumbnails', () => {
-  it('are downloaded once', async () => {
+  test('are downloaded once', async () => {
     const { api, dispatch } = setUpCatalog();
 
     await dispatch(cacheThumbnails(['/robin']));
@@ -89,7 +89,7 @@ describe('thumbnails', () => {
     expect(api.connection.operations).toEqual(['downloadThumbnail']);
   });
 
-  it('are stored under a name that contains nothing of their URL', async () => {
+  test('are stored under a name that contains nothing of their URL', async () => {
     const { services, dispatch } = setUpCatalog();
 
     await dispatch(cacheThumbnails(['https://crosslet.example/../../masks/robin']));
@@ -99,7 +99,7 @@ describe('thumbnails', () => {
     ]);
   });
 
-  it('are deleted when their entry leaves the snapshot', async () => {
+  test('are deleted when their entry leaves the snapshot', async () => {
     const { dispatch } = setUpCatalog();
     await dispatch(cacheThumbnails(['/robin']));
 
@@ -108,7 +108,7 @@ describe('thumbnails', () => {
     expect(await dispatch(findCachedThumbnailUri('/robin'))).toBeNull();
   });
 
-  it('are stored even if an earlier one is missing on the server', async () => {
+  test('are stored even if an earlier one is missing on the server', async () => {
     const { api, dispatch } = setUpCatalog();
     api.connection.intercept = () => {
       api.connection.intercept = null;
@@ -122,7 +122,7 @@ describe('thumbnails', () => {
 });
 
 describe('a download', () => {
-  it.each([
+  test.each([
     ['truncated', Uint8Array.of(1, 2)],
     ['altered', Uint8Array.of(1, 2, 4)],
   ])('rejects a %s file', async (_description, receivedBytes) => {
@@ -133,7 +133,7 @@ describe('a download', () => {
     await expect(dispatch(downloadEntryFile(entry, {}))).rejects.toThrow(DownloadMismatchError);
   });
 
-  it('names the file after the title and format, without path characters', async () => {
+  test('names the file after the title and format, without path characters', async () => {
     const { api, dispatch } = setUpCatalog([
       buildCatalogEntry('../Robin/Wren', { id: 'robin', format: 'xsd' }),
     ]);

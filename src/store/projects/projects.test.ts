@@ -31,7 +31,7 @@ function listStoredData({ files, keyValueStore }: TestServices) {
 }
 
 describe('createProject', () => {
-  it('stores a project that opens after a restart with its chart and progress', async () => {
+  test('stores a project that opens after a restart with its chart and progress', async () => {
     const { dispatch, services } = await startApp();
     const project = await dispatch(createProject(buildSource(Uint8Array.of(0b101))));
 
@@ -40,7 +40,7 @@ describe('createProject', () => {
     expect(snapshot).toEqual({ project, chart, doneMask: Uint8Array.of(0b101) });
   });
 
-  it('completes a project whose stitches are all marked', async () => {
+  test('completes a project whose stitches are all marked', async () => {
     const { dispatch } = await startApp();
 
     const project = await dispatch(createProject(buildSource(Uint8Array.of(0b111111))));
@@ -48,7 +48,7 @@ describe('createProject', () => {
     expect(project).toMatchObject({ status: 'completed', doneCount: 6, completedAt: expect.any(Number) });
   });
 
-  it('logs nothing for imported progress', async () => {
+  test('logs nothing for imported progress', async () => {
     const { dispatch, getRecords } = await startApp();
 
     await dispatch(createProject(buildSource(Uint8Array.of(0b111))));
@@ -56,7 +56,7 @@ describe('createProject', () => {
     expect(getRecords().logs).toEqual({});
   });
 
-  it.each([0, 1, 2, 3])('leaves nothing if the disk is full after %i writes', async (writeCount) => {
+  test.each([0, 1, 2, 3])('leaves nothing if the disk is full after %i writes', async (writeCount) => {
     const { dispatch, getRecords, runtime, services } = await startApp();
     const { disk } = services;
     const fullAtCount = disk.writeCount + writeCount;
@@ -70,7 +70,7 @@ describe('createProject', () => {
     expect([getRecords().patterns, getRecords().projects]).toEqual([{}, {}]);
   });
 
-  it.each([0, 1, 2, 3, 4])('leaves nothing if it is aborted after %i writes', async (writeCount) => {
+  test.each([0, 1, 2, 3, 4])('leaves nothing if it is aborted after %i writes', async (writeCount) => {
     const { dispatch, services } = await startApp();
     const abortAtCount = services.disk.writeCount + writeCount;
     const signal = {
@@ -84,7 +84,7 @@ describe('createProject', () => {
     expect(listStoredData(services)).toEqual([]);
   });
 
-  it('leaves a whole project or nothing, whichever write the app is killed at', async () => {
+  test('leaves a whole project or nothing, whichever write the app is killed at', async () => {
     const projectCounts: number[] = [];
     for (let changeCount = 0; projectCounts.at(-1) !== 1; changeCount++) {
       const { dispatch, runtime, services } = await startApp();
@@ -109,7 +109,7 @@ describe('createProject', () => {
 });
 
 describe('deleteProject', () => {
-  it('removes the records and files of the project and its pattern', async () => {
+  test('removes the records and files of the project and its pattern', async () => {
     const { dispatch, runtime, services } = await startApp();
     const project = await seedProject(runtime, chart);
 
@@ -118,7 +118,7 @@ describe('deleteProject', () => {
     expect(listStoredData(services)).toEqual([]);
   });
 
-  it('keeps the stitch log', async () => {
+  test('keeps the stitch log', async () => {
     const { dispatch, getRecords, runtime } = await startApp();
     const project = await seedProject(runtime, chart);
     dispatch(recordStitches(project.id, 2, 2));
@@ -130,7 +130,7 @@ describe('deleteProject', () => {
     expect(getRecords().logs).toEqual(logs);
   });
 
-  it('leaves a project that opens if the app is killed before its records are deleted', async () => {
+  test('leaves a project that opens if the app is killed before its records are deleted', async () => {
     const { dispatch, runtime, services } = await startApp();
     const project = await seedProject(runtime, chart);
     await runtime.storage.writeQueue.flush();
@@ -144,7 +144,7 @@ describe('deleteProject', () => {
   });
 });
 
-it('returns a finished project to Completed when it is unarchived', async () => {
+test('returns a finished project to Completed when it is unarchived', async () => {
   const { dispatch, getRecords, runtime } = await startApp();
   const project = await seedProject(runtime, chart, { doneCount: 6, status: 'archived' });
 

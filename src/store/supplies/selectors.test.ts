@@ -18,14 +18,14 @@ function createStoreWithThreads(threadCount) {
 }
 
 describe('selectSupplyIndex', () => {
-  it('keeps its result when a quantity changes', () => {
+  test('keeps its result when a quantity changes', () => {
     const store = createStoreWithThreads(3);
     const index = selectSupplyIndex(store.getState(), 'threads');
     store.dispatch(adjustSkeins('dmc 2', 0.5));
     expect(selectSupplyIndex(store.getState(), 'threads')).toBe(index);
   });
 
-  it('indexes a changed name', () => {
+  test('indexes a changed name', () => {
     const store = createStoreWithThreads(3);
     selectSupplyIndex(store.getState(), 'threads');
     store.dispatch(recordsChanged([putThread(2, { name: 'Pewter' })]));
@@ -34,7 +34,7 @@ describe('selectSupplyIndex', () => {
 });
 
 describe('selectBlockedCollection on the free tier', () => {
-  it.each([
+  test.each([
     ['a 30th thread', 29, [putThread(100)], undefined],
     ['a 31st thread', 30, [putThread(100)], 'threads'],
     ['a batch that passes the limit', 29, [putThread(100), putThread(101)], 'threads'],

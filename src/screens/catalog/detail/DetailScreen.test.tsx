@@ -36,13 +36,13 @@ async function renderDetail(seed?: Parameters<typeof renderWithCatalog>[1]) {
 }
 
 describe('content', () => {
-  it('shows the size on 14-count in the user’s unit', async () => {
+  test('shows the size on 14-count in the user’s unit', async () => {
     await renderDetail(async (runtime) => runtime.store.dispatch(updateSettings({ unit: 'cm' })));
 
     expect(screen.getByText('12.7 × 10.16 cm')).toBeOnTheScreen();
   });
 
-  it('counts a thread as owned once it is added from the list', async () => {
+  test('counts a thread as owned once it is added from the list', async () => {
     const { user } = await renderDetail();
 
     await user.press(screen.getByText('DMC 310'));
@@ -63,13 +63,13 @@ describe('a withdrawn entry', () => {
     return app;
   }
 
-  it('offers no download', async () => {
+  test('offers no download', async () => {
     await openWithdrawnEntry();
 
     expect(screen.queryByRole('button', { name: 'Download' })).not.toBeOnTheScreen();
   });
 
-  it('is gone from the list after going back', async () => {
+  test('is gone from the list after going back', async () => {
     const { user } = await openWithdrawnEntry();
 
     await user.press(await findButton('Back to patterns'));
@@ -79,7 +79,7 @@ describe('a withdrawn entry', () => {
 });
 
 describe('downloading', () => {
-  it('imports the pattern and opens the viewer', async () => {
+  test('imports the pattern and opens the viewer', async () => {
     const app = await renderDetail();
 
     await app.user.press(await findButton('Download'));
@@ -88,7 +88,7 @@ describe('downloading', () => {
     expect(listSourceCatalogIds(app)).toEqual(['robin']);
   });
 
-  it('shows the progress that the request reports', async () => {
+  test('shows the progress that the request reports', async () => {
     const app = await renderDetail();
     jest.spyOn(app.api.catalog, 'downloadFile').mockImplementation((_entry, options) => {
       options?.onProgress?.(0.4);
@@ -100,7 +100,7 @@ describe('downloading', () => {
     expect(await screen.findByText('Downloading… 40%')).toBeOnTheScreen();
   });
 
-  it.each(['Cancel', 'Back'])('imports nothing after %s', async (buttonName) => {
+  test.each(['Cancel', 'Back'])('imports nothing after %s', async (buttonName) => {
     const app = await renderDetail();
     const releaseRequests = holdRequests(app, 'downloadFile');
     await app.user.press(await findButton('Download'));
@@ -114,7 +114,7 @@ describe('downloading', () => {
     expect(listSourceCatalogIds(app)).toEqual([]);
   });
 
-  it('imports nothing from a truncated file', async () => {
+  test('imports nothing from a truncated file', async () => {
     const app = await renderDetail();
     app.api.connection.intercept = async (operation, send) =>
       operation === 'downloadFile' ? ((await send()) as Uint8Array).slice(0, -1) : send();
@@ -125,7 +125,7 @@ describe('downloading', () => {
     expect(listSourceCatalogIds(app)).toEqual([]);
   });
 
-  it('succeeds on Retry after the connection dropped', async () => {
+  test('succeeds on Retry after the connection dropped', async () => {
     const app = await renderDetail();
     app.api.connection.failure = 'offline';
     await app.user.press(await findButton('Download'));
@@ -137,7 +137,7 @@ describe('downloading', () => {
     await waitFor(() => expect(listSourceCatalogIds(app)).toEqual(['robin']));
   });
 
-  it('shows the Paywall when the free plan is full', async () => {
+  test('shows the Paywall when the free plan is full', async () => {
     const app = await renderDetail(async (runtime) => {
       for (let index = 0; index < FREE_PATTERN_COUNT; index++)
         await seedProject(runtime, buildChart(['a'.repeat(index + 1)]));
@@ -148,7 +148,7 @@ describe('downloading', () => {
     expect(await screen.findByText('Stitch without limits')).toBeOnTheScreen();
   });
 
-  it('is replaced by Open for a downloaded pattern, also offline', async () => {
+  test('is replaced by Open for a downloaded pattern, also offline', async () => {
     const app = await renderDetail((runtime) =>
       seedProject(runtime, buildChart(['ab']), { sourceCatalogId: 'robin' }),
     );
@@ -168,20 +168,20 @@ describe('offline after a restart', () => {
     return app;
   }
 
-  it('shows the threads of an entry that was opened before', async () => {
+  test('shows the threads of an entry that was opened before', async () => {
     await openEntryOffline('Robin');
 
     expect(await screen.findByText('DMC 310')).toBeOnTheScreen();
   });
 
-  it('shows the size but no threads of an entry that was never opened', async () => {
+  test('shows the size but no threads of an entry that was never opened', async () => {
     await openEntryOffline('Fox');
 
     expect(screen.getByText('70 × 56 stitches')).toBeOnTheScreen();
     expect(screen.getByText('The thread list appears when you’re online')).toBeOnTheScreen();
   });
 
-  it('enables Download on reconnection', async () => {
+  test('enables Download on reconnection', async () => {
     const app = await openEntryOffline('Fox');
 
     await setAirplaneMode(app, false);

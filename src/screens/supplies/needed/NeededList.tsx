@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Skeleton, Text } from '@/components/common';
@@ -23,6 +23,8 @@ import { CardSlice, SupplyRow, type RowPosition } from '../SupplyRow';
 import { BeadSwatch } from '../Swatches';
 
 const SKELETON_WIDTHS = ['55%', '40%', '60%', '45%'] as const;
+/** A bought row leaves the list, so the second half of a double tap would land on the next row. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface NeededListProps {
   project: Project;
@@ -41,6 +43,14 @@ export function NeededList({ project, needs, filters, query, onClearQuery }: Nee
   }, [query, shortages]);
   const hasShortages = shortages !== undefined && shortages.length > 0;
 
+  const recordPurchases = useRecordPurchases();
+  const lastPurchaseTimeRef = useRef(0);
+  function handlePurchase(shortage: Shortage, message: string): void {
+    if (Date.now() - lastPurchaseTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPurchaseTimeRef.current = Date.now();
+    void recordPurchases([shortage], message);
+  }
+
   return (
     <SupplyList
       query={query}
@@ -49,6 +59,7 @@ export function NeededList({ project, needs, filters, query, onClearQuery }: Nee
       renderItem={({ item, index }) => (
         <ShortageRow
           shortage={item}
+          onPurchase={handlePurchase}
           isFirst={matches[index - 1]?.kind !== item.kind}
           isLast={matches[index + 1]?.kind !== item.kind}
         />
@@ -76,9 +87,13 @@ export function NeededList({ project, needs, filters, query, onClearQuery }: Nee
   );
 }
 
-function ShortageRow({ shortage, ...position }: RowPosition & { shortage: Shortage }) {
+interface ShortageRowProps extends RowPosition {
+  shortage: Shortage;
+  onPurchase: (shortage: Shortage, message: string) => void;
+}
+
+function ShortageRow({ shortage, onPurchase, ...position }: ShortageRowProps) {
   const { openItem } = useOwnership();
-  const recordPurchases = useRecordPurchases();
   const { item, isBead } = shortage.requirement;
   const title = describeIdentity(item);
   const purchaseText = `${isBead ? '1 pack' : describeBuyCount(shortage)} of ${title}`;
@@ -104,7 +119,7 @@ function ShortageRow({ shortage, ...position }: RowPosition & { shortage: Shorta
               variant="secondary"
               label="Bought"
               accessibilityLabel={`Bought ${purchaseText}`}
-              onPress={() => void recordPurchases([shortage], `${purchaseText} added`)}
+              onPress={() => onPurchase(shortage, `${purchaseText} added`)}
             />
           }
         />

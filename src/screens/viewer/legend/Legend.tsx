@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Sheet, SheetList, Text } from '@/components/common';
@@ -29,7 +30,7 @@ function useLegend({ chart }: StitchingSession): LegendModel {
       isOwned: ownership.isOwned(items[threadIndex]),
     }));
     const neededCount = entries.filter((entry) => !entry.isOwned).length;
-    const supplies = neededCount === 0 ? 'all owned' : `${formatCount(neededCount)} to buy`;
+    const supplies = neededCount === 0 ? 'all owned' : `${formatCount(neededCount)} not owned`;
     return {
       entries,
       summary: `${formatQuantity(entries.length, 'colour')} · ${supplies}`,
@@ -46,21 +47,16 @@ interface LegendSheetProps {
 
 export function LegendSheet({ session, isOpen, onClose }: LegendSheetProps): ReactElement {
   const { entries, summary, openSupplyItem } = useLegend(session);
-  const closeAndOpenItem = useCallback(
-    (entry: LegendEntry) => {
-      onClose();
-      openSupplyItem(entry);
-    },
-    [onClose, openSupplyItem],
-  );
+  // The sheet closes while a supply form covers the viewer, and opens again afterwards.
+  const isFocused = useIsFocused();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={TITLE} trailingText={summary} size="tall">
+    <Sheet isOpen={isOpen && isFocused} onClose={onClose} title={TITLE} trailingText={summary} size="tall">
       <LegendList
         ListComponent={SheetList}
         projectId={session.projectId}
         entries={entries}
         onHighlightChange={onClose}
-        onBadgePress={closeAndOpenItem}
+        onBadgePress={openSupplyItem}
       />
     </Sheet>
   );
