@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartFonts } from '@/chart/chartFonts';
 import { Banner } from '@/components/common';
 import { useToastClearance } from '@/components/layout';
+import { SPACING } from '@/constants/theme';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -79,7 +80,10 @@ export function Workspace({ session, fonts }: WorkspaceProps): ReactElement {
             title="Read-only"
             message="Without Premium you can stitch your two most recent projects."
             action={{ label: 'See Premium', onPress: () => void requestPremium('patterns') }}
-            style={styles.banner}
+            style={[
+              styles.banner,
+              { marginLeft: insets.left + SPACING.lg, marginRight: insets.right + SPACING.lg },
+            ]}
           />
         )}
         <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -126,7 +130,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  banner: { marginBottom: spacing.sm },
   dock: {
     gap: spacing.sm,
     // The chart continues behind the rounded corners.
