@@ -30,7 +30,7 @@ export function useThreadDoneCount(projectId: string, threadIndex: number): numb
 
 export function useThreadHighlight(
   projectId: string,
-  threadIndex: number,
+  threadIndex: number | null,
 ): { isHighlighted: boolean; toggleHighlight: () => void } {
   const haptics = useHaptics();
   const updateViewer = useUpdateViewer(projectId);

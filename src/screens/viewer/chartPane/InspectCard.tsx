@@ -10,7 +10,7 @@ import type { StitchingSession } from '@/store/viewer';
 
 import { FloatingCard } from './FloatingCard';
 import { ParkingCorners } from './ParkingCorners';
-import { useHiddenLayerIds, useUpdateViewer, useViewerField } from '../useViewerState';
+import { useHiddenLayerIds, useThreadHighlight, useViewerField } from '../useViewerState';
 import { describeCell, describeStrands, SHAPE_NAMES } from '../viewerText';
 
 interface InspectCardProps {
@@ -31,8 +31,6 @@ export function InspectCard({
 }: InspectCardProps): ReactElement {
   const styles = useStyles();
   const { projectId, chart, progress } = session;
-  const updateViewer = useUpdateViewer(projectId);
-  const highlightedThreadIndex = useViewerField(projectId, 'highlightedThreadIndex');
   const filter = createStitchFilter(useHiddenLayerIds(projectId), null);
   // The mask is outside the store. These counts change whenever it does, which renders this card again.
   useViewerField(projectId, 'threadDoneCounts');
@@ -42,7 +40,7 @@ export function InspectCard({
   const selectedIndex =
     stitchIndices.find((stitchIndex) => stitchIndex === pressedIndex) ?? stitchIndices.at(0);
   const threadIndex = selectedIndex === undefined ? null : chart.stitches.threadIndices[selectedIndex];
-  const isHighlighted = threadIndex === highlightedThreadIndex;
+  const { isHighlighted, toggleHighlight } = useThreadHighlight(projectId, threadIndex);
   const canPark = selectedIndex !== undefined && !isReadOnly && !isStitchDone(progress.mask, selectedIndex);
 
   return (
@@ -62,11 +60,7 @@ export function InspectCard({
         <Text tone="muted">There is no stitch in this square.</Text>
       ) : (
         <View style={styles.actions}>
-          <Chip
-            label="Highlight"
-            isSelected={isHighlighted}
-            onPress={() => updateViewer({ highlightedThreadIndex: isHighlighted ? null : threadIndex })}
-          />
+          <Chip label="Highlight" isSelected={isHighlighted} onPress={toggleHighlight} />
           {canPark && <ParkingCorners session={session} cell={cell} threadIndex={threadIndex} />}
         </View>
       )}
